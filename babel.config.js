@@ -1,0 +1,22 @@
+module.exports = {
+  presets: ['module:@react-native/babel-preset'],
+  plugins: [
+    // zod uses `export * as`, which the React Native preset does not transform.
+    '@babel/plugin-transform-export-namespace-from',
+    [
+      'module-resolver',
+      {
+        alias: {
+          '@domain': './src/domain',
+          '@data': './src/data',
+          '@ui': './src/ui',
+          '@test': './test',
+        },
+      },
+    ],
+  ],
+  env: {
+    // Jest runs CommonJS, where import() must become require().
+    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
+  },
+};
