@@ -1,0 +1,61 @@
+import {
+  listSinBinAlerts,
+  reconcileAlerts,
+} from '../notifications/reconcileAlerts';
+import type { StoreContext } from './types';
+
+export interface AlertActions {
+  /**
+   * Reads the permissions and schedules every active alert again. The app
+   * calls it at launch and on return to the foreground. Never rejects.
+   */
+  refreshAlerts(): Promise<void>;
+}
+
+/** Also subscribes to the store, so that alerts follow every match change. */
+export function createAlertActions(context: StoreContext): AlertActions {
+  const { notifier, clock, getState, setState } = context;
+  let queue = Promise.resolve();
+  let hasRequestedPermission = false;
+  // Serialized alerts of the last run, or null if that run failed.
+  let reconciledKey: string | null = null;
+
+  async function runReconciliation(isForced: boolean): Promise<void> {
+    const alerts = listSinBinAlerts(getState().match);
+    const key = JSON.stringify(alerts);
+    if (!isForced && key === reconciledKey) {
+      return;
+    }
+    const alertStatus = await reconcileAlerts(
+      notifier,
+      alerts,
+      clock.getNowMs(),
+    );
+    reconciledKey = alertStatus.hasFailed ? null : key;
+    setState({ alertStatus });
+
+    const isDenied = alertStatus.permissions?.notifications === false;
+    if (alerts.length > 0 && isDenied && !hasRequestedPermission) {
+      hasRequestedPermission = true;
+      // Not awaited: an unanswered prompt must not block the queue.
+      notifier.requestPermission().then(refreshAlerts, refreshAlerts);
+    }
+  }
+
+  function enqueueReconciliation(isForced: boolean): Promise<void> {
+    queue = queue.then(() => runReconciliation(isForced));
+    return queue;
+  }
+
+  function refreshAlerts(): Promise<void> {
+    return enqueueReconciliation(true);
+  }
+
+  context.subscribe((state, previous) => {
+    if (state.match !== previous.match) {
+      enqueueReconciliation(false);
+    }
+  });
+
+  return { refreshAlerts };
+}
