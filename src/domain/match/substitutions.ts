@@ -5,7 +5,10 @@ import type { MatchEvent, MatchState, Team } from './types';
 export function getSubstitutionLimit(state: MatchState): number {
   const { subLimit, extraTimeSubstitutionCount } = state.record.formatSnapshot;
   const hasRegulationEnded =
-    state.status === 'breakBeforeET' || state.currentRun.isExtraTime;
+    state.status === 'breakBeforeET' ||
+    state.currentRun.isExtraTime ||
+    // A match that was finished in that break keeps the allowance.
+    state.record.events.at(-1)?.period === 'Break';
   return (
     (subLimit ?? Infinity) +
     (hasRegulationEnded ? extraTimeSubstitutionCount : 0)
