@@ -38,8 +38,8 @@ export function commitWrite(context: StoreContext, write: Write): WriteResult {
 export function createWriteActions(context: StoreContext): WriteActions {
   return {
     retryFailedWrite() {
-      const { failedWrite } = context.getState();
-      return failedWrite
+      const { failedWrite, fatalError } = context.getState();
+      return failedWrite && !fatalError
         ? attemptWrite(context, failedWrite)
         : 'actionUnavailable';
     },
