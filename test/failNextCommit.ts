@@ -1,16 +1,10 @@
 import type { SqlConnection } from '@data/db/SqlConnection';
+import { failNextStatement } from './failNextStatement';
 
 /** Makes the next COMMIT on `connection` throw `message` without running. */
 export function failNextCommit(
   connection: SqlConnection,
-  message = 'disk I/O error',
+  message?: string,
 ): void {
-  const { executeSql } = connection;
-  connection.executeSql = (sql, parameters) => {
-    if (sql === 'COMMIT') {
-      connection.executeSql = executeSql;
-      throw new Error(message);
-    }
-    return executeSql(sql, parameters);
-  };
+  failNextStatement(connection, sql => sql === 'COMMIT', message);
 }
