@@ -1,0 +1,54 @@
+import { parseArgs } from 'node:util';
+import { executeRun } from './executeRun';
+
+const CONCURRENT_RUN_COUNT = 2;
+
+function parseRunCount(): number {
+  const { values } = parseArgs({
+    options: { 'run-count': { type: 'string', default: '1000' } },
+  });
+  const text = values['run-count'];
+  if (!/^[1-9]\d*$/.test(text)) {
+    throw new Error(`--run-count must be a positive integer, received ${text}`);
+  }
+  return Number(text);
+}
+
+async function main(): Promise<void> {
+  const runCount = parseRunCount();
+  let startedCount = 0;
+  let failedCount = 0;
+  let acknowledgedWriteCount = 0;
+  let unacknowledgedWriteCount = 0;
+
+  async function executeRemainingRuns(): Promise<void> {
+    while (startedCount < runCount) {
+      startedCount += 1;
+      const runNumber = startedCount;
+      try {
+        const verification = await executeRun(runNumber);
+        acknowledgedWriteCount += verification.acknowledgedWriteCount;
+        unacknowledgedWriteCount += Number(verification.hasUnacknowledgedWrite);
+      } catch (error) {
+        failedCount += 1;
+        console.log(`run ${runNumber}: ${error}`);
+      }
+    }
+  }
+
+  await Promise.all(
+    Array.from({ length: CONCURRENT_RUN_COUNT }, executeRemainingRuns),
+  );
+  console.log(`Acknowledged writes verified: ${acknowledgedWriteCount}`);
+  console.log(
+    `Runs killed between a commit and its acknowledgement: ${unacknowledgedWriteCount}`,
+  );
+  console.log(`${runCount - failedCount} passed, ${failedCount} failed`);
+  process.exitCode = failedCount > 0 ? 1 : 0;
+}
+
+main().catch((error: Error) => {
+  console.error(error.message);
+  console.error('Usage: npm run test:durability -- [--run-count N]');
+  process.exitCode = 2;
+});

@@ -1,0 +1,30 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { join } from 'node:path';
+
+const CHILD_TIMEOUT_MS = 60_000;
+
+/**
+ * Starts child.ts on `runDirectory` and sends SIGKILL `killDelayMs` after it
+ * reports that it is ready. Rejects if the child ends for any other reason.
+ */
+export async function runChildUntilKilled(
+  runDirectory: string,
+  killDelayMs: number,
+): Promise<void> {
+  const child = spawn(
+    process.execPath,
+    // execArgv holds the TypeScript loader.
+    [...process.execArgv, join(__dirname, 'child.ts'), runDirectory],
+    { stdio: ['ignore', 'pipe', 'inherit'], timeout: CHILD_TIMEOUT_MS },
+  );
+  child.stdout.once('data', () => {
+    setTimeout(() => child.kill('SIGKILL'), killDelayMs);
+  });
+  const [exitCode, signal] = await once(child, 'exit');
+  if (signal !== 'SIGKILL') {
+    throw new Error(
+      `The child must end by SIGKILL, received exit code ${exitCode} and signal ${signal}`,
+    );
+  }
+}
