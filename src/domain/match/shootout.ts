@@ -19,8 +19,14 @@ export function getRoundNumber(state: MatchState): number {
   return Math.floor(countKicks(state) / 2) + 1;
 }
 
+/** True once the regular kicks have all been taken without giving a winner. */
 export function isSuddenDeath(state: MatchState): boolean {
-  return getRoundNumber(state) > state.record.formatSnapshot.shootoutKickCount;
+  const extraKickCount =
+    countKicks(state) - 2 * state.record.formatSnapshot.shootoutKickCount;
+  return (
+    extraKickCount > 0 ||
+    (extraKickCount === 0 && getShootoutWinner(state) === null)
+  );
 }
 
 /** Returns the team that its opponent cannot catch, or null. */
