@@ -1,5 +1,4 @@
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
+import { mkdtempSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { isCorruptionError, NewerSchemaError } from '@data/db/errors';
 import * as migrations from '@data/db/migrations';
@@ -7,6 +6,7 @@ import { prepareDatabase } from '@data/db/prepareDatabase';
 import { createMatchStore } from '@data/store/createMatchStore';
 import { DEFAULT_RULES } from '@domain/format/presets';
 import { createMatchDriver, startTestMatch } from '../createMatchDriver';
+import { createTemporaryDirectory } from '../createTemporaryDirectory';
 import { createTestServices } from '../createTestServices';
 import { dumpTables } from '../dumpTables';
 import { failNextCommit } from '../failNextCommit';
@@ -17,15 +17,11 @@ const PAGE_SIZE = 4096;
 const USER_VERSION_OFFSET = 60;
 
 describe('a database file', () => {
-  let directory;
-
-  beforeEach(() => {
-    directory = mkdtempSync(join(tmpdir(), 'whistlemark-'));
-  });
-  afterEach(() => rmSync(directory, { recursive: true }));
+  const parentDirectory = createTemporaryDirectory();
 
   /** Stores a match, then opens a copy of its file that `editBytes` returned. */
   function openEditedCopy(editBytes, { isFinished = false } = {}) {
+    const directory = mkdtempSync(join(parentDirectory, 'case-'));
     const sourcePath = join(directory, 'source.sqlite');
     const copyPath = join(directory, 'copy.sqlite');
     const driver = createMatchDriver(createTestServices(sourcePath));
