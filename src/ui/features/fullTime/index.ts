@@ -1,0 +1,2 @@
+export { FullTimeScreen } from './screens/FullTimeScreen';
+export { PastMatchScreen } from './screens/PastMatchScreen';

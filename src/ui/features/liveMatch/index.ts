@@ -1,0 +1,1 @@
+export { LiveMatchScreen } from './screens/LiveMatchScreen';

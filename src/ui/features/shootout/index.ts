@@ -1,0 +1,1 @@
+export { ShootoutScreen } from './screens/ShootoutScreen';

@@ -1,0 +1,35 @@
+import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import type { ComponentProps, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { ICON_SIZES, useContentColor } from '../theme';
+import type { TextColorName } from '../theme';
+
+export type IconName = ComponentProps<typeof MaterialDesignIcons>['name'];
+
+interface IconProps {
+  name: IconName;
+  size?: keyof typeof ICON_SIZES;
+  color?: TextColorName;
+}
+
+/** A decorative icon, hidden from screen readers. */
+export function Icon({
+  name,
+  size = 'md',
+  color = 'primary',
+}: IconProps): ReactNode {
+  return (
+    <MaterialDesignIcons
+      aria-hidden
+      name={name}
+      size={ICON_SIZES[size]}
+      color={useContentColor(color)}
+      style={name === 'card' && styles.upright}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // The font's card glyph is landscape, and a referee's card is portrait.
+  upright: { transform: [{ rotate: '100deg' }] },
+});

@@ -1,0 +1,57 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput } from 'react-native';
+import type { TextInputProps } from 'react-native';
+import {
+  BORDER_WIDTHS,
+  defineThemedStyles,
+  RADII,
+  SIZES,
+  SPACING,
+  TEXT_VARIANTS,
+  usePalette,
+} from '../theme';
+
+export interface TextFieldProps extends TextInputProps {
+  accessibilityLabel: string;
+  hasError?: boolean;
+  ref?: Ref<TextInput>;
+}
+
+export function TextField({
+  accessibilityLabel,
+  hasError = false,
+  style,
+  ...props
+}: TextFieldProps): ReactNode {
+  const styles = useStyles();
+  return (
+    <TextInput
+      aria-label={accessibilityLabel}
+      autoComplete="off"
+      autoCorrect={false}
+      maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
+      placeholderTextColor={usePalette().text.secondary}
+      style={[styles.input, hasError && styles.invalid, style]}
+      {...props}
+    />
+  );
+}
+
+const useStyles = defineThemedStyles(palette => ({
+  input: {
+    minHeight: SIZES.control,
+    minWidth: SIZES.control,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.sm,
+    borderRadius: RADII.control,
+    borderWidth: BORDER_WIDTHS.thin,
+    borderColor: palette.outline,
+    backgroundColor: palette.background,
+    color: palette.text.primary,
+    fontSize: TEXT_VARIANTS.body.style.fontSize,
+  },
+  invalid: {
+    borderWidth: BORDER_WIDTHS.control,
+    borderColor: palette.text.error,
+  },
+}));

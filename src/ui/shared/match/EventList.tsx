@@ -1,0 +1,52 @@
+import { useCallback, useMemo } from 'react';
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList } from 'react-native';
+import type { ListRenderItem } from 'react-native';
+import type { MatchEvent, MatchRecord } from '@domain/match/types';
+import { layout } from '../theme';
+import { EventItem } from './EventItem';
+
+interface EventListProps {
+  record: MatchRecord;
+  header?: ReactElement;
+  emptyContent?: ReactElement;
+  /** Without it, the list is read-only. */
+  onEdit?: (event: MatchEvent) => void;
+}
+
+/** The event log, newest first. */
+export function EventList({
+  record: { events, formatSnapshot, homeName, awayName },
+  header,
+  emptyContent,
+  onEdit,
+}: EventListProps): ReactNode {
+  const newestFirst = useMemo(() => [...events].reverse(), [events]);
+  const renderEvent = useCallback<ListRenderItem<MatchEvent>>(
+    ({ item }) => (
+      <EventItem
+        event={item}
+        rules={formatSnapshot}
+        homeName={homeName}
+        awayName={awayName}
+        onEdit={onEdit}
+      />
+    ),
+    [awayName, formatSnapshot, homeName, onEdit],
+  );
+
+  return (
+    // FlashList recycles views out of order when rows are prepended, and
+    // screen readers follow view order.
+    <FlatList
+      data={newestFirst}
+      renderItem={renderEvent}
+      windowSize={3}
+      ListHeaderComponent={header}
+      ListEmptyComponent={emptyContent}
+      tabIndex={0}
+      style={layout.fill}
+      testID="event-list"
+    />
+  );
+}

@@ -1,0 +1,42 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+import type { Format } from '@domain/format/types';
+import type { PlayStatus } from '@domain/match/types';
+
+export type RouteParams = {
+  Home: undefined;
+  Setup: undefined;
+  Formats: undefined;
+  /** Without parameters, the editor creates a format. */
+  FormatEditor: { mode: 'edit' | 'duplicate'; source: Format } | undefined;
+  LiveMatch: undefined;
+  Shootout: undefined;
+  FullTime: undefined;
+  History: undefined;
+  PastMatch: { matchId: string };
+};
+
+export type RouteProps<Name extends keyof RouteParams> = NativeStackScreenProps<
+  RouteParams,
+  Name
+>;
+
+export function useStackNavigation(): NativeStackNavigationProp<RouteParams> {
+  return useNavigation();
+}
+
+export function getRouteForStatus(
+  status: PlayStatus,
+): 'LiveMatch' | 'Shootout' | 'FullTime' {
+  switch (status) {
+    case 'shootout':
+      return 'Shootout';
+    case 'finished':
+      return 'FullTime';
+    default:
+      return 'LiveMatch';
+  }
+}

@@ -1,0 +1,85 @@
+import { memo } from 'react';
+import type { ReactNode } from 'react';
+import { Keyboard, View } from 'react-native';
+import Modal from 'react-native-modal';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useGuardOnChange, useIsGuarded } from '../hooks/useTapGuard';
+import { defineThemedStyles, RADII, SPACING } from '../theme';
+import type { SheetController } from './useSheet';
+
+const SLIDE_DURATION_MS = 140;
+
+interface SheetProps<Step> {
+  controller: SheetController<Step>;
+  children: ReactNode;
+}
+
+// A closing sheet keeps its last content: the state that its action produced
+// may no longer hold what the step was about.
+const RetainedContent = memo(
+  ({ children }: { isOpen: boolean; children: ReactNode }) => children,
+  (_previous, next) => !next.isOpen,
+);
+
+export function Sheet<Step>({
+  controller,
+  children,
+}: SheetProps<Step>): ReactNode {
+  const { step, isOpen, closeSheet, unmountSheet } = controller;
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isInert = useIsGuarded() || !isOpen;
+  useGuardOnChange(isOpen ? step : null);
+
+  function handleBackdropPress(): void {
+    if (Keyboard.isVisible()) {
+      Keyboard.dismiss();
+    } else if (!isInert) {
+      closeSheet();
+    }
+  }
+
+  return (
+    // A native modal would cover the toasts, so coverScreen is off.
+    <Modal
+      coverScreen={false}
+      isVisible={isOpen}
+      animationInTiming={SLIDE_DURATION_MS}
+      animationOutTiming={SLIDE_DURATION_MS}
+      backdropTransitionInTiming={SLIDE_DURATION_MS}
+      backdropTransitionOutTiming={SLIDE_DURATION_MS}
+      backdropOpacity={0.5}
+      useNativeDriver
+      onBackdropPress={handleBackdropPress}
+      onBackButtonPress={closeSheet}
+      onModalHide={unmountSheet}
+      style={[styles.modal, { paddingTop: insets.top + SPACING.xl }]}
+    >
+      <View
+        role="dialog"
+        aria-modal
+        aria-label="Choose an action"
+        onAccessibilityEscape={closeSheet}
+        style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}
+        testID="sheet"
+      >
+        <RetainedContent isOpen={isOpen}>{children}</RetainedContent>
+        {isInert && <View style={styles.touchBlocker} />}
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = defineThemedStyles(palette => ({
+  modal: { margin: 0, justifyContent: 'flex-end' },
+  sheet: {
+    flexShrink: 1,
+    padding: SPACING.md,
+    paddingTop: SPACING.xs,
+    borderTopLeftRadius: RADII.card,
+    borderTopRightRadius: RADII.card,
+    backgroundColor: palette.card,
+  },
+  // Keeps the second tap of a double tap from focusing a text field.
+  touchBlocker: { position: 'absolute', inset: 0 },
+}));

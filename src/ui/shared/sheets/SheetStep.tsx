@@ -1,0 +1,76 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { IconButton } from '../components/IconButton';
+import { ThemedText } from '../components/ThemedText';
+import {
+  FIXED_REGION_MAX_SCALE,
+  layout,
+  MaxTextScaleContext,
+  SIZES,
+  SPACING,
+} from '../theme';
+
+interface SheetStepProps {
+  title: string;
+  subtitle?: string;
+  /** Adds a close button, for a step that has no button of its own to leave. */
+  onClose?: () => void;
+  /** Stays visible while `children` scroll. */
+  footer?: ReactNode;
+  children?: ReactNode;
+}
+
+export function SheetStep({
+  title,
+  subtitle,
+  onClose,
+  footer,
+  children,
+}: SheetStepProps): ReactNode {
+  return (
+    <View style={[layout.shrink, layout.stack]}>
+      <MaxTextScaleContext value={FIXED_REGION_MAX_SCALE}>
+        <View style={layout.row}>
+          <View style={styles.heading}>
+            <ThemedText role="heading" variant="heading">
+              {title}
+            </ThemedText>
+            {subtitle !== undefined && (
+              <ThemedText color="secondary">{subtitle}</ThemedText>
+            )}
+          </View>
+          {onClose && (
+            <IconButton
+              icon="close"
+              size="playControl"
+              accessibilityLabel="Close"
+              onPress={onClose}
+              testID="sheet-close"
+            />
+          )}
+        </View>
+      </MaxTextScaleContext>
+      {children && (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          alwaysBounceVertical={false}
+          contentContainerStyle={layout.stack}
+        >
+          {children}
+        </ScrollView>
+      )}
+      <MaxTextScaleContext value={FIXED_REGION_MAX_SCALE}>
+        {footer}
+      </MaxTextScaleContext>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  heading: {
+    flex: 1,
+    minHeight: SIZES.control,
+    justifyContent: 'center',
+    paddingTop: SPACING.sm,
+  },
+});

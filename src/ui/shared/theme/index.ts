@@ -1,0 +1,5 @@
+export * from './layout';
+export * from './metrics';
+export * from './palette';
+export * from './ThemeContext';
+export * from './typography';

@@ -1,0 +1,54 @@
+import type { TextStyle } from 'react-native';
+
+interface TextVariant {
+  style: TextStyle;
+  /** Upper bound of the system text size factor. */
+  maxScale: number;
+}
+
+// No fontWeight: Android would look for another font file.
+function createDisplayVariant(
+  fontSize: number,
+  lineHeight: number,
+  maxScale: number,
+): TextVariant {
+  return {
+    maxScale,
+    style: {
+      fontFamily: 'BarlowCondensed-Bold',
+      fontVariant: ['tabular-nums'],
+      fontSize,
+      lineHeight,
+    },
+  };
+}
+
+function createSystemVariant(
+  fontSize: number,
+  lineHeight: number,
+  fontWeight: '400' | '700',
+): TextVariant {
+  return { maxScale: 2, style: { fontSize, lineHeight, fontWeight } };
+}
+
+/** Text that users type needs a system variant: Barlow has no Cyrillic. */
+export const TEXT_VARIANTS = {
+  clock: createDisplayVariant(104, 112, 1),
+  display: createDisplayVariant(60, 66, 1),
+  score: createDisplayVariant(42, 46, 1),
+  title: createDisplayVariant(26, 32, 1.2),
+  label: createDisplayVariant(21, 26, 1.3),
+  largeActionLabel: createDisplayVariant(21, 24, 1),
+  actionLabel: createDisplayVariant(18, 20, 1),
+  actionDetail: createDisplayVariant(13, 15, 1),
+  heading: createSystemVariant(19, 25, '700'),
+  strong: createSystemVariant(16, 20, '700'),
+  body: createSystemVariant(16, 22, '400'),
+  captionStrong: createSystemVariant(14, 18, '700'),
+  caption: createSystemVariant(14, 18, '400'),
+};
+
+export type TextVariantName = keyof typeof TEXT_VARIANTS;
+
+/** Text size bound for regions that cannot scroll, such as the scoreboard. */
+export const FIXED_REGION_MAX_SCALE = 1.15;
