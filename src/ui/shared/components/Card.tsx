@@ -1,21 +1,20 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { ViewProps } from 'react-native';
 import { BORDER_WIDTHS, layout, RADII, SPACING } from '../theme';
 import { Icon } from './Icon';
 import type { IconName } from './Icon';
 import { Surface } from './Surface';
 import { ThemedText } from './ThemedText';
 
-interface CardProps {
+interface CardProps extends Omit<ViewProps, 'style'> {
   title?: string;
   icon?: IconName;
-  testID?: string;
-  children: ReactNode;
 }
 
-export function Card({ title, icon, testID, children }: CardProps): ReactNode {
+export function Card({ title, icon, children, ...props }: CardProps): ReactNode {
   return (
-    <Surface tone="card" style={styles.card} testID={testID}>
+    <Surface tone="card" style={styles.card} {...props}>
       {title !== undefined && (
         <View style={layout.row}>
           {icon && <Icon name={icon} color="accent" />}

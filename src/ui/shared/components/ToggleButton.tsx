@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { layout } from '../theme';
 import { Button } from './Button';
 import type { ButtonProps } from './Button';
 
@@ -17,6 +18,7 @@ export function ToggleButton({
       hasUserText
       icon={props.isChecked ? 'check' : undefined}
       tone={props.isChecked ? tone : 'outlined'}
+      style={layout.wideningCell}
       {...props}
     />
   );

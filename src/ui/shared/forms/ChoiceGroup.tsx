@@ -30,7 +30,6 @@ export function ChoiceGroup<Value extends string | number>({
           size="control"
           isChecked={value === selectedValue}
           onPress={() => onChange(value)}
-          style={layout.gridCell}
           testID={`${testIDPrefix}-${value}`}
         />
       ))}

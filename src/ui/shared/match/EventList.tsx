@@ -1,4 +1,4 @@
-import { useCallback, useMemo } from 'react';
+import { useCallback, useEffect, useMemo, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import type { ListRenderItem } from 'react-native';
@@ -21,6 +21,11 @@ export function EventList({
   emptyContent,
   onEdit,
 }: EventListProps): ReactNode {
+  const listRef = useRef<FlatList<MatchEvent>>(null);
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [events.length]);
+
   const newestFirst = useMemo(() => [...events].reverse(), [events]);
   const renderEvent = useCallback<ListRenderItem<MatchEvent>>(
     ({ item }) => (
@@ -39,6 +44,7 @@ export function EventList({
     // FlashList recycles views out of order when rows are prepended, and
     // screen readers follow view order.
     <FlatList
+      ref={listRef}
       data={newestFirst}
       renderItem={renderEvent}
       windowSize={3}

@@ -1,10 +1,10 @@
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGuardOnChange, useIsGuarded } from '../hooks/useTapGuard';
-import { defineThemedStyles, RADII, SPACING } from '../theme';
+import { BACKDROP_COLOR, defineThemedStyles, RADII, SPACING } from '../theme';
 import type { SheetController } from './useSheet';
 
 const SLIDE_DURATION_MS = 140;
@@ -50,7 +50,15 @@ export function Sheet<Step>({
       backdropTransitionOutTiming={SLIDE_DURATION_MS}
       backdropOpacity={0.5}
       useNativeDriver
-      onBackdropPress={handleBackdropPress}
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={handleBackdropPress}
+          style={styles.backdrop}
+          testID="sheet-backdrop"
+        />
+      }
       onBackButtonPress={closeSheet}
       onModalHide={unmountSheet}
       style={[styles.modal, { paddingTop: insets.top + SPACING.xl }]}
@@ -72,6 +80,7 @@ export function Sheet<Step>({
 
 const useStyles = defineThemedStyles(palette => ({
   modal: { margin: 0, justifyContent: 'flex-end' },
+  backdrop: { flex: 1, backgroundColor: BACKDROP_COLOR },
   sheet: {
     flexShrink: 1,
     padding: SPACING.md,

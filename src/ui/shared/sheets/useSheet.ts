@@ -1,4 +1,4 @@
-import { useMemo, useRef, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 
 export interface SheetController<Step> {
   /** Stays set while the sheet slides out. Null once it is unmounted. */
@@ -7,7 +7,7 @@ export interface SheetController<Step> {
   /** Opens the sheet, or changes the step of the open sheet. */
   showStep(step: Step): void;
   closeSheet(): void;
-  /** Calls `callback`, which can navigate, after the sheet has slid out. */
+  /** Calls `callback`, which can navigate, once no sheet is mounted. */
   closeSheetThen(callback: () => void): void;
   unmountSheet(): void;
 }
@@ -16,23 +16,29 @@ export interface SheetController<Step> {
 export function useSheet<Step>(): SheetController<Step> {
   const [step, setStep] = useState<Step | null>(null);
   const [isOpen, setIsOpen] = useState(false);
-  const closedCallback = useRef<(() => void) | null>(null);
+  const [pending, setPending] = useState<{ callback: () => void } | null>(null);
+
+  useEffect(() => {
+    if (pending && step === null) {
+      setPending(null);
+      pending.callback();
+    }
+  }, [pending, step]);
+
   const actions = useMemo(
     () => ({
       showStep(nextStep: Step) {
-        closedCallback.current = null;
         setStep(nextStep);
         setIsOpen(true);
       },
       closeSheet: () => setIsOpen(false),
       closeSheetThen(callback: () => void) {
-        closedCallback.current = callback;
+        setPending({ callback });
         setIsOpen(false);
       },
       unmountSheet() {
         setStep(null);
         setIsOpen(false);
-        closedCallback.current?.();
       },
     }),
     [],

@@ -4,12 +4,14 @@ import { SPACING } from './metrics';
 /** Arrangements that recur on every screen. */
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
-  shrink: { flexShrink: 1 },
+  shrink: { flexShrink: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   buttonRow: { flexDirection: 'row', gap: SPACING.sm },
   stack: { gap: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   gridCell: { flexGrow: 1, flexBasis: '40%' },
+  /** A grid cell that takes a whole row if its label needs one. */
+  wideningCell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
   page: { padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.lg },
   centeredText: { textAlign: 'center', maxWidth: '100%' },
   endAlignedText: { textAlign: 'right' },

@@ -11,6 +11,7 @@ export const SIZES = {
   playControl: 64,
   tallControl: 84,
   heroControl: 112,
+  giantControl: 184,
   badge: 36,
   switchThumb: 24,
   headerSide: 84,

@@ -32,6 +32,8 @@ export interface Palette {
   tones: Record<ToneName, Tone>;
 }
 
+export const BACKDROP_COLOR = '#020617';
+
 const INK = '#111827';
 const WHITE = '#FFFFFF';
 const SLATE = '#0F172A';

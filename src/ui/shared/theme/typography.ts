@@ -28,7 +28,12 @@ function createSystemVariant(
   lineHeight: number,
   fontWeight: '400' | '700',
 ): TextVariant {
-  return { maxScale: 2, style: { fontSize, lineHeight, fontWeight } };
+  // A sentence that starts with an Arabic or Hebrew name is still English.
+  const writingDirection = 'ltr';
+  return {
+    maxScale: 2,
+    style: { fontSize, lineHeight, fontWeight, writingDirection },
+  };
 }
 
 /** Text that users type needs a system variant: Barlow has no Cyrillic. */
@@ -41,6 +46,7 @@ export const TEXT_VARIANTS = {
   largeActionLabel: createDisplayVariant(21, 24, 1),
   actionLabel: createDisplayVariant(18, 20, 1),
   actionDetail: createDisplayVariant(13, 15, 1),
+  largeHeading: createSystemVariant(28, 34, '700'),
   heading: createSystemVariant(19, 25, '700'),
   strong: createSystemVariant(16, 20, '700'),
   body: createSystemVariant(16, 22, '400'),

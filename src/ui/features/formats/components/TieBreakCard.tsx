@@ -18,8 +18,8 @@ import { RuleSwitch } from './RuleSwitch';
 const TIE_BREAK_CHOICES: { value: TieBreak; label: string }[] = [
   { value: 'none', label: 'None (draw)' },
   { value: 'extraTime', label: 'Extra time' },
-  { value: 'extraTimeThenPens', label: 'Extra time + shootout' },
   { value: 'pens', label: 'Shootout' },
+  { value: 'extraTimeThenPens', label: 'Extra time, then shootout' },
 ];
 
 const KICK_COUNT_CHOICES = SHOOTOUT_KICK_COUNTS.map(value => ({

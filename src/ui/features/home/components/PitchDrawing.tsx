@@ -33,8 +33,10 @@ export function PitchDrawing(): ReactNode {
 
 const useStyles = defineThemedStyles(palette => ({
   pitch: {
-    width: '100%',
-    aspectRatio: 1.6,
+    flexGrow: 1,
+    minHeight: SIZES.heroControl,
+    maxHeight: 2 * SIZES.heroControl,
+    marginVertical: SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: RADII.card,

@@ -10,12 +10,13 @@ import type { RouteProps } from '@ui/shared/navigation/routes';
 import { ConfirmStep } from '@ui/shared/sheets/ConfirmStep';
 import { useSheet } from '@ui/shared/sheets/useSheet';
 import { useStoreState } from '@ui/shared/StoreContext';
-import { layout, SPACING } from '@ui/shared/theme';
+import { layout, SPACING, useIsCompact } from '@ui/shared/theme';
 import { PitchDrawing } from '../components/PitchDrawing';
 import { ResumeBanner } from '../components/ResumeBanner';
 
 export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
   const sheet = useSheet<MatchState>();
+  const isCompact = useIsCompact();
   const liveMatch = useStoreState(({ match }) =>
     match?.status === 'finished' ? null : match,
   );
@@ -82,14 +83,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
           </ThemedText>
         </View>
         <View style={styles.center}>
-          {liveMatch ? (
-            <ResumeBanner
-              match={liveMatch}
-              onPress={() => resumeMatch(liveMatch)}
-            />
-          ) : (
-            <PitchDrawing />
-          )}
+          {!(liveMatch && isCompact) && <PitchDrawing />}
           {isEmpty && (
             <ThemedText color="secondary" style={layout.centeredText}>
               Name two teams and kick off. Every tap is saved on this phone,
@@ -97,12 +91,18 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
             </ThemedText>
           )}
         </View>
+        {liveMatch && (
+          <ResumeBanner
+            match={liveMatch}
+            onPress={() => resumeMatch(liveMatch)}
+          />
+        )}
       </ScrollView>
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  page: { flexGrow: 1, padding: SPACING.lg, gap: SPACING.lg },
+  page: { flexGrow: 1, padding: SPACING.lg, gap: SPACING.sm },
   center: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
 });

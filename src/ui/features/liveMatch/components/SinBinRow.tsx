@@ -51,6 +51,7 @@ export function SinBinRow({ sinBins, ...props }: SinBinRowProps): ReactNode {
   return (
     <ScrollView
       horizontal
+      tabIndex={0}
       showsHorizontalScrollIndicator={false}
       contentContainerStyle={[layout.buttonRow, styles.row]}
     >

@@ -57,7 +57,7 @@ export function StoppageStep({
         />
       }
     >
-      <View style={layout.buttonRow}>
+      <View style={layout.grid}>
         {COMMON_REASONS.map(reason => (
           <ToggleButton
             key={reason}
@@ -66,12 +66,11 @@ export function StoppageStep({
             isChecked={note === reason}
             isWrite
             onPress={() => saveDetails({ note: note === reason ? '' : reason })}
-            style={layout.fill}
             testID={`stoppage-${reason.toLowerCase()}`}
           />
         ))}
       </View>
-      <View style={layout.buttonRow}>
+      <View style={layout.grid}>
         {TEAMS.map(team => (
           <ToggleButton
             key={team}
@@ -83,7 +82,6 @@ export function StoppageStep({
             onPress={() =>
               saveDetails({ team: event.team === team ? null : team })
             }
-            style={layout.fill}
             testID={`stoppage-${team}`}
           />
         ))}

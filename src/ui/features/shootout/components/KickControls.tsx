@@ -10,7 +10,7 @@ import { ThemedText } from '@ui/shared/components/ThemedText';
 import { useGuardOnChange } from '@ui/shared/hooks/useTapGuard';
 import { SIDE_LABELS } from '@ui/shared/match/resultText';
 import { useServices } from '@ui/shared/StoreContext';
-import { layout } from '@ui/shared/theme';
+import { layout, useIsCompact } from '@ui/shared/theme';
 
 const OUTCOMES = [
   { scored: false, label: 'Missed', icon: 'close-thick', tone: 'red' },
@@ -25,6 +25,7 @@ interface KickControlsProps {
 export function KickControls({ match, onUndo }: KickControlsProps): ReactNode {
   const { store, clock } = useServices();
   const { saveEvent, setShootoutFirstTeam } = store.actions;
+  const isCompact = useIsCompact();
   const secondTeam = getOpponent(match.record.shootoutFirstTeam);
   const canChangeOrder = getAvailableActions(match).shootoutOrderChange;
   // Undoing the first kick puts the order button where Undo was.
@@ -57,7 +58,7 @@ export function KickControls({ match, onUndo }: KickControlsProps): ReactNode {
             key={label}
             accessibilityLabel={label}
             tone={tone}
-            size="heroControl"
+            size={isCompact ? 'heroControl' : 'giantControl'}
             isWrite
             onPress={() =>
               saveEvent({ type: 'penalty', scored, at: clock.getNowMs() })
@@ -65,7 +66,7 @@ export function KickControls({ match, onUndo }: KickControlsProps): ReactNode {
             style={layout.fill}
             testID={`shootout-${label.toLowerCase()}`}
           >
-            <Icon name={icon} size="lg" />
+            <Icon name={icon} size={isCompact ? 'lg' : 'xl'} />
             <ThemedText variant="score">{label}</ThemedText>
           </ButtonFrame>
         ))}
