@@ -6,6 +6,7 @@ const PLAYERS = ['Sam', 'Lee', 'Kim', 'Ali', 'José', 'Noor', 'Max', 'Eli'];
 test.use({ viewport: { width: 390, height: 844 }, deviceScaleFactor: 2 });
 
 async function saveScreenshot({ page }: AppDriver, name: string) {
+  await page.getByTestId('system-notification').waitFor({ state: 'detached' });
   await page.clock.runFor(500);
   await page.screenshot({ path: `build/screenshots/match-days/${name}.png` });
 }

@@ -12,7 +12,12 @@ interface CardProps extends Omit<ViewProps, 'style'> {
   icon?: IconName;
 }
 
-export function Card({ title, icon, children, ...props }: CardProps): ReactNode {
+export function Card({
+  title,
+  icon,
+  children,
+  ...props
+}: CardProps): ReactNode {
   return (
     <Surface tone="card" style={styles.card} {...props}>
       {title !== undefined && (

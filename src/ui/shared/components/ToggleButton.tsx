@@ -3,12 +3,15 @@ import { layout } from '../theme';
 import { Button } from './Button';
 import type { ButtonProps } from './Button';
 
+/** Matches a label, or a word of it, that half of a 320 pt row cannot hold. */
+const LONG_LABEL = /.{22}|\S{11}/;
+
 interface ToggleButtonProps extends ButtonProps {
   role: 'radio' | 'checkbox';
   isChecked: boolean;
 }
 
-/** A button that shows a tick and fills with `tone` while it is checked. */
+/** A grid cell that shows a tick and fills with `tone` while it is checked. */
 export function ToggleButton({
   tone = 'primary',
   ...props
@@ -18,7 +21,7 @@ export function ToggleButton({
       hasUserText
       icon={props.isChecked ? 'check' : undefined}
       tone={props.isChecked ? tone : 'outlined'}
-      style={layout.wideningCell}
+      style={LONG_LABEL.test(props.label) ? layout.gridRow : layout.gridCell}
       {...props}
     />
   );

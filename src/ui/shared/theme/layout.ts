@@ -10,8 +10,7 @@ export const layout = StyleSheet.create({
   stack: { gap: SPACING.sm },
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   gridCell: { flexGrow: 1, flexBasis: '40%' },
-  /** A grid cell that takes a whole row if its label needs one. */
-  wideningCell: { flexGrow: 1, minWidth: '48%', maxWidth: '100%' },
+  gridRow: { width: '100%' },
   page: { padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.lg },
   centeredText: { textAlign: 'center', maxWidth: '100%' },
   endAlignedText: { textAlign: 'right' },

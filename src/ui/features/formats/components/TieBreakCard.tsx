@@ -19,7 +19,7 @@ const TIE_BREAK_CHOICES: { value: TieBreak; label: string }[] = [
   { value: 'none', label: 'None (draw)' },
   { value: 'extraTime', label: 'Extra time' },
   { value: 'pens', label: 'Shootout' },
-  { value: 'extraTimeThenPens', label: 'Extra time, then shootout' },
+  { value: 'extraTimeThenPens', label: 'Extra time + shootout' },
 ];
 
 const KICK_COUNT_CHOICES = SHOOTOUT_KICK_COUNTS.map(value => ({

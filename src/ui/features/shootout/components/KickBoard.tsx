@@ -88,6 +88,6 @@ export function KickBoard({ match }: { match: MatchState }): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  rounds: { gap: SPACING.md },
+  rounds: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.md },
   round: { alignItems: 'center' },
 });
