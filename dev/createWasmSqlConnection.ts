@@ -1,12 +1,12 @@
 import initializeSqlite from '@sqlite.org/sqlite-wasm';
 import type { SqlConnection, SqlValue } from '@data/db/SqlConnection';
-import { getCheckbox } from './panel';
 
 /** Opens SQLite in localStorage, which is synchronous and survives a reload. */
-export async function createWasmSqlConnection(): Promise<SqlConnection> {
+export async function createWasmSqlConnection(failWriteCheckbox: {
+  checked: boolean;
+}): Promise<SqlConnection> {
   const sqlite = await initializeSqlite();
   const database = new sqlite.oo1.JsStorageDb('local');
-  const failWriteCheckbox = getCheckbox('fail-write');
   return {
     executeSql<Row>(sql: string, parameters?: SqlValue[]): Row[] {
       if (sql === 'COMMIT' && failWriteCheckbox.checked) {

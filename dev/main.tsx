@@ -4,7 +4,7 @@ import { App } from '@ui/app/App';
 import { createBrowserClock } from './createBrowserClock';
 import { createBrowserNotifier } from './createBrowserNotifier';
 import { createWasmSqlConnection } from './createWasmSqlConnection';
-import { getPageElement } from './panel';
+import { getCheckbox, getPageElement } from './panel';
 import './preview.css';
 
 // A phone bundle holds every module, whereas the dev server sends them on
@@ -16,7 +16,7 @@ if (import.meta.env.DEV) {
 const clock = createBrowserClock();
 const services: Services = {
   clock,
-  sqlConnection: await createWasmSqlConnection(),
+  sqlConnection: await createWasmSqlConnection(getCheckbox('fail-write')),
   notifier: createBrowserNotifier(clock),
   haptics: {
     vibrate(pattern) {
