@@ -14,6 +14,8 @@ const OUTER_SEPARATORS = new RegExp(
   `^[\\s${SEPARATORS}]+|[\\s${SEPARATORS}]+$`,
   'g',
 );
+// One separator is allowed, for `Smith, J.`.
+const SEVERAL_NAMES = new RegExp(`[${SEPARATORS}].*[${SEPARATORS}]`);
 const LIST_BULLET = /^[-–*•]\s+/;
 const OUTER_QUOTES = /^["“]([^"“”]*)["”]$/;
 
@@ -39,6 +41,9 @@ export function parseRoster(text: string): string[] {
 export function findRosterError(names: readonly string[]): string | null {
   const keys = new Set<string>();
   for (const name of names) {
+    if (SEVERAL_NAMES.test(name)) {
+      return `“${name}” looks like several names. Put each name on its own line, or all of them on one line.`;
+    }
     if (countCharacters(name) > MAX_PLAYER_NAME_LENGTH) {
       return `“${name}” is longer than ${MAX_PLAYER_NAME_LENGTH} characters. Shorten it, or put each name on its own line.`;
     }

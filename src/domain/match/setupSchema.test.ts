@@ -48,6 +48,11 @@ describe('a roster', () => {
 
   test.each([
     ['a duplicate', 'José\nKim\n JOSÉ', '“JOSÉ” is listed twice'],
+    [
+      'a list under a title',
+      'Squad\nSam, Lee, Kim',
+      '“Sam, Lee, Kim” looks like several names',
+    ],
     ['a 31st name', createNames(31).join(','), '“Player 31”'],
     ['a long name', `Kim,${'x'.repeat(41)}`, `“${'x'.repeat(41)}”`],
   ])('with %s gets a message that names it', (_, text, expectedMessage) => {
