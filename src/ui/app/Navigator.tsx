@@ -8,6 +8,7 @@ import { HistoryScreen } from '@ui/features/history';
 import { HomeScreen } from '@ui/features/home';
 import { LiveMatchScreen } from '@ui/features/liveMatch';
 import { ShootoutScreen } from '@ui/features/shootout';
+import { TapScopeContext } from '@ui/shared/hooks/useTapGuard';
 import type { RouteParams } from '@ui/shared/navigation/routes';
 import { usePalette } from '@ui/shared/theme';
 
@@ -29,8 +30,17 @@ function DeferredScreen({ children }: PropsWithChildren): ReactNode {
   return useDeferredValue(children, null);
 }
 
-function renderLazyLayout({ children }: PropsWithChildren): ReactElement {
-  return <DeferredScreen>{children}</DeferredScreen>;
+interface LayoutProps {
+  route: { key: string };
+  children: ReactElement;
+}
+
+function renderLayout({ route, children }: LayoutProps): ReactElement {
+  return <TapScopeContext value={route.key}>{children}</TapScopeContext>;
+}
+
+function renderLazyLayout(props: LayoutProps): ReactElement {
+  return <DeferredScreen>{renderLayout(props)}</DeferredScreen>;
 }
 
 const Stack = createNativeStackNavigator<RouteParams>();
@@ -44,7 +54,10 @@ export function Navigator(): ReactNode {
   };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator
+        screenLayout={renderLayout}
+        screenOptions={{ headerShown: false }}
+      >
         <Stack.Screen name="Home" component={HomeScreen} />
         <Stack.Screen name="LiveMatch" component={LiveMatchScreen} />
         <Stack.Screen name="Shootout" component={ShootoutScreen} />

@@ -23,7 +23,7 @@ export function Icon({
       aria-hidden
       name={name}
       size={ICON_SIZES[size]}
-      color={useContentColor(color)}
+      color={useContentColor(color).color}
       style={name === 'card' && styles.upright}
     />
   );

@@ -2,7 +2,11 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { useGuardOnChange } from '../hooks/useTapGuard';
+import {
+  SHEET_SCOPE,
+  TapScopeContext,
+  useGuardOnChange,
+} from '../hooks/useTapGuard';
 import { Sheet } from '../sheets/Sheet';
 import type { SheetController } from '../sheets/useSheet';
 import { BORDER_WIDTHS, defineThemedStyles, layout, SPACING } from '../theme';
@@ -33,7 +37,9 @@ export function Screen<Step>({
         </SafeAreaView>
       </View>
       {sheet.step !== null && (
-        <Sheet controller={sheet}>{renderSheetStep(sheet.step)}</Sheet>
+        <TapScopeContext value={SHEET_SCOPE}>
+          <Sheet controller={sheet}>{renderSheetStep(sheet.step)}</Sheet>
+        </TapScopeContext>
       )}
     </View>
   );

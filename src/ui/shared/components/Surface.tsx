@@ -10,13 +10,10 @@ interface SurfaceProps extends ViewProps {
 
 /** A view whose fill, border and content take the colours of `tone`. */
 export function Surface({ tone, style, ...props }: SurfaceProps): ReactNode {
-  const { fill, border, content } = usePalette().tones[tone];
+  const { surface, content } = usePalette().tones[tone];
   return (
     <ContentColorContext value={content}>
-      <View
-        style={[{ backgroundColor: fill, borderColor: border }, style]}
-        {...props}
-      />
+      <View style={[surface, style]} {...props} />
     </ContentColorContext>
   );
 }

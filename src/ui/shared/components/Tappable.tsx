@@ -2,7 +2,7 @@ import { useContext, useId } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
 import type { Role, StyleProp, ViewStyle } from 'react-native';
-import { guardControl, useIsGuarded } from '../hooks/useTapGuard';
+import { guardTaps, useIsGuarded } from '../hooks/useTapGuard';
 import { WriteLockContext } from '../StoreContext';
 import {
   ContentColorContext,
@@ -43,12 +43,12 @@ export function Tappable({
   const controlId = useId();
   const isGuarded = useIsGuarded(controlId);
   const isUnavailable = (useContext(WriteLockContext) && isWrite) || isDisabled;
-  const { fill, border, content } =
+  const { surface, content } =
     usePalette().tones[isUnavailable ? 'disabled' : tone];
 
   function handlePress(): void {
     if (isWrite) {
-      guardControl(controlId);
+      guardTaps(controlId);
     }
     onPress?.();
   }
@@ -63,7 +63,7 @@ export function Tappable({
         onPress={handlePress}
         style={({ pressed }) => [
           styles.base,
-          { backgroundColor: fill, borderColor: border },
+          surface,
           style,
           isUnavailable && styles.unavailable,
           pressed && styles.pressed,
@@ -75,7 +75,11 @@ export function Tappable({
 }
 
 const styles = StyleSheet.create({
-  base: { minHeight: SIZES.control, minWidth: SIZES.control },
+  base: {
+    minHeight: SIZES.control,
+    minWidth: SIZES.control,
+    borderStyle: 'solid',
+  },
   unavailable: { borderStyle: 'dashed' },
   pressed: { opacity: PRESSED_OPACITY },
 });

@@ -30,7 +30,7 @@ export function TextField({
       autoComplete="off"
       autoCorrect={false}
       maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
-      placeholderTextColor={usePalette().text.secondary}
+      placeholderTextColor={usePalette().text.secondary.color}
       style={[styles.input, hasError && styles.invalid, style]}
       {...props}
     />
@@ -47,11 +47,11 @@ const useStyles = defineThemedStyles(palette => ({
     borderWidth: BORDER_WIDTHS.thin,
     borderColor: palette.outline,
     backgroundColor: palette.background,
-    color: palette.text.primary,
+    color: palette.text.primary.color,
     fontSize: TEXT_VARIANTS.body.style.fontSize,
   },
   invalid: {
     borderWidth: BORDER_WIDTHS.control,
-    borderColor: palette.text.error,
+    borderColor: palette.text.error.color,
   },
 }));

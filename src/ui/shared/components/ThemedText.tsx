@@ -12,17 +12,17 @@ export interface ThemedTextProps extends TextProps {
 
 export function ThemedText({
   variant = 'body',
-  color: colorName = 'primary',
+  color = 'primary',
   style,
   ...props
 }: ThemedTextProps): ReactNode {
-  const color = useContentColor(colorName);
+  const colorStyle = useContentColor(color);
   const regionMaxScale = useContext(MaxTextScaleContext);
   const { style: variantStyle, maxScale } = TEXT_VARIANTS[variant];
   return (
     <Text
       maxFontSizeMultiplier={Math.min(maxScale, regionMaxScale)}
-      style={[variantStyle, { color }, style]}
+      style={[variantStyle, colorStyle, style]}
       {...props}
     />
   );

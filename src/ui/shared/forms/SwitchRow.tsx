@@ -57,7 +57,7 @@ const useStyles = defineThemedStyles(palette => ({
   },
   checkedTrack: {
     alignItems: 'flex-end',
-    backgroundColor: palette.tones.primary.fill,
+    ...palette.tones.primary.surface,
   },
   thumb: {
     width: SIZES.switchThumb,

@@ -22,8 +22,11 @@ export function EventList({
   onEdit,
 }: EventListProps): ReactNode {
   const listRef = useRef<FlatList<MatchEvent>>(null);
+  const scrollOffset = useRef(0);
   useEffect(() => {
-    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (scrollOffset.current > 0) {
+      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    }
   }, [events.length]);
 
   const newestFirst = useMemo(() => [...events].reverse(), [events]);
@@ -47,6 +50,10 @@ export function EventList({
       ref={listRef}
       data={newestFirst}
       renderItem={renderEvent}
+      onScroll={({ nativeEvent }) => {
+        scrollOffset.current = nativeEvent.contentOffset.y;
+      }}
+      initialNumToRender={7}
       windowSize={3}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}

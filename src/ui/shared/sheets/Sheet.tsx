@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { Keyboard, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useGuardOnChange, useIsGuarded } from '../hooks/useTapGuard';
+import { useIsGuarded } from '../hooks/useTapGuard';
 import { BACKDROP_COLOR, defineThemedStyles, RADII, SPACING } from '../theme';
 import type { SheetController } from './useSheet';
 
@@ -25,11 +25,10 @@ export function Sheet<Step>({
   controller,
   children,
 }: SheetProps<Step>): ReactNode {
-  const { step, isOpen, closeSheet, unmountSheet } = controller;
+  const { isOpen, closeSheet, unmountSheet } = controller;
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isInert = useIsGuarded() || !isOpen;
-  useGuardOnChange(isOpen ? step : null);
 
   function handleBackdropPress(): void {
     if (Keyboard.isVisible()) {
@@ -89,6 +88,6 @@ const useStyles = defineThemedStyles(palette => ({
     borderTopRightRadius: RADII.card,
     backgroundColor: palette.card,
   },
-  // Keeps the second tap of a double tap from focusing a text field.
+  // Takes the second tap of a double tap from a text field or a closing sheet.
   touchBlocker: { position: 'absolute', inset: 0 },
 }));

@@ -1,4 +1,5 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useContext, useEffect, useMemo, useState } from 'react';
+import { guardTaps, SHEET_SCOPE, TapScopeContext } from '../hooks/useTapGuard';
 
 export interface SheetController<Step> {
   /** Stays set while the sheet slides out. Null once it is unmounted. */
@@ -14,6 +15,7 @@ export interface SheetController<Step> {
 
 /** The returned functions keep their identity across renders. */
 export function useSheet<Step>(): SheetController<Step> {
+  const screenScope = useContext(TapScopeContext);
   const [step, setStep] = useState<Step | null>(null);
   const [isOpen, setIsOpen] = useState(false);
   const [pending, setPending] = useState<{ callback: () => void } | null>(null);
@@ -25,23 +27,28 @@ export function useSheet<Step>(): SheetController<Step> {
     }
   }, [pending, step]);
 
-  const actions = useMemo(
-    () => ({
+  const actions = useMemo(() => {
+    function closeSheet(): void {
+      guardTaps(screenScope);
+      setIsOpen(false);
+    }
+
+    return {
       showStep(nextStep: Step) {
+        guardTaps(SHEET_SCOPE);
         setStep(nextStep);
         setIsOpen(true);
       },
-      closeSheet: () => setIsOpen(false),
+      closeSheet,
       closeSheetThen(callback: () => void) {
         setPending({ callback });
-        setIsOpen(false);
+        closeSheet();
       },
       unmountSheet() {
         setStep(null);
         setIsOpen(false);
       },
-    }),
-    [],
-  );
+    };
+  }, [screenScope]);
   return { step, isOpen, ...actions };
 }

@@ -2,12 +2,12 @@ import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { COMPACT_WINDOW_HEIGHT } from './metrics';
 import { DARK_PALETTE, LIGHT_PALETTE } from './palette';
-import type { Palette, TextColorName } from './palette';
+import type { ColorStyle, Palette, TextColorName } from './palette';
 
 export const ThemeContext = createContext(LIGHT_PALETTE);
 
 /** The colour that the enclosing filled surface imposes on text and icons. */
-export const ContentColorContext = createContext<string | null>(null);
+export const ContentColorContext = createContext<ColorStyle | null>(null);
 
 /** The enclosing region's bound on the system text size factor. */
 export const MaxTextScaleContext = createContext(Infinity);
@@ -16,7 +16,7 @@ export function usePalette(): Palette {
   return useContext(ThemeContext);
 }
 
-export function useContentColor(name: TextColorName): string {
+export function useContentColor(name: TextColorName): ColorStyle {
   const palette = usePalette();
   return useContext(ContentColorContext) ?? palette.text[name];
 }

@@ -1,8 +1,13 @@
-/** The colours of a surface. A null `content` leaves text its own colour. */
-export interface Tone {
-  fill: string;
-  border: string;
-  content: string | null;
+import { StyleSheet } from 'react-native';
+
+export interface ColorStyle {
+  color: string;
+}
+
+/** The styles of a surface. A null `content` leaves text its own colour. */
+interface Tone {
+  surface: { backgroundColor: string; borderColor: string };
+  content: ColorStyle | null;
 }
 
 export type ToneName =
@@ -28,18 +33,29 @@ export interface Palette {
   raised: string;
   divider: string;
   outline: string;
-  text: Record<TextColorName, string>;
+  text: Record<TextColorName, ColorStyle>;
   tones: Record<ToneName, Tone>;
 }
 
 export const BACKDROP_COLOR = '#020617';
 
-const INK = '#111827';
-const WHITE = '#FFFFFF';
-const SLATE = '#0F172A';
+const DARK_TEXT = createColorStyle('#111827');
+const WHITE_TEXT = createColorStyle('#FFFFFF');
+const SLATE_TEXT = createColorStyle('#0F172A');
 
-function createFilledTone(fill: string, content: string, border = fill): Tone {
-  return { fill, border, content };
+function createColorStyle(color: string): ColorStyle {
+  return StyleSheet.create({ text: { color } }).text;
+}
+
+function createTone(
+  fill: string,
+  content: ColorStyle | null,
+  border = fill,
+): Tone {
+  const styles = StyleSheet.create({
+    surface: { backgroundColor: fill, borderColor: border },
+  });
+  return { surface: styles.surface, content };
 }
 
 function createPalette(
@@ -54,18 +70,14 @@ function createPalette(
       primary: home,
       home,
       away,
-      yellow: createFilledTone('#FDE047', INK, INK),
-      red: createFilledTone('#B01717', WHITE),
-      amber: createFilledTone('#FBBF24', INK),
-      outlined: { fill: card, border: outline, content: null },
-      card: { fill: card, border: divider, content: null },
-      raised: { fill: raised, border: divider, content: null },
-      transparent: { fill: 'transparent', border: divider, content: null },
-      disabled: {
-        fill: 'transparent',
-        border: outline,
-        content: text.secondary,
-      },
+      yellow: createTone('#FDE047', DARK_TEXT, DARK_TEXT.color),
+      red: createTone('#B01717', WHITE_TEXT),
+      amber: createTone('#FBBF24', DARK_TEXT),
+      outlined: createTone(card, null, outline),
+      card: createTone(card, null, divider),
+      raised: createTone(raised, null, divider),
+      transparent: createTone('transparent', null, divider),
+      disabled: createTone('transparent', text.secondary, outline),
     },
   };
 }
@@ -74,38 +86,38 @@ export const LIGHT_PALETTE = createPalette(
   {
     isDark: false,
     background: '#F9FAFB',
-    card: WHITE,
+    card: '#FFFFFF',
     raised: '#F3F4F6',
     divider: '#E5E7EB',
     outline: '#6B7280',
     text: {
-      primary: INK,
-      secondary: '#374151',
-      accent: '#064E3B',
-      warning: '#78350F',
-      error: '#991B1B',
+      primary: DARK_TEXT,
+      secondary: createColorStyle('#374151'),
+      accent: createColorStyle('#064E3B'),
+      warning: createColorStyle('#78350F'),
+      error: createColorStyle('#991B1B'),
     },
   },
-  createFilledTone('#065F46', WHITE),
-  createFilledTone('#075985', WHITE),
+  createTone('#065F46', WHITE_TEXT),
+  createTone('#075985', WHITE_TEXT),
 );
 
 export const DARK_PALETTE = createPalette(
   {
     isDark: true,
-    background: SLATE,
+    background: '#0F172A',
     card: '#1E293B',
     raised: '#273449',
     divider: '#334155',
     outline: '#94A3B8',
     text: {
-      primary: '#F8FAFC',
-      secondary: '#CBD5E1',
-      accent: '#6EE7B7',
-      warning: '#FCD34D',
-      error: '#FECACA',
+      primary: createColorStyle('#F8FAFC'),
+      secondary: createColorStyle('#CBD5E1'),
+      accent: createColorStyle('#6EE7B7'),
+      warning: createColorStyle('#FCD34D'),
+      error: createColorStyle('#FECACA'),
     },
   },
-  createFilledTone('#34D399', SLATE),
-  createFilledTone('#7DD3FC', SLATE),
+  createTone('#34D399', SLATE_TEXT),
+  createTone('#7DD3FC', SLATE_TEXT),
 );

@@ -7,14 +7,11 @@ import { Screen } from '@ui/shared/components/Screen';
 import { ScreenHeader } from '@ui/shared/components/ScreenHeader';
 import { DeleteMatchStep } from '@ui/shared/match/DeleteMatchStep';
 import { describeScore } from '@ui/shared/match/resultText';
-import type { RouteProps } from '@ui/shared/navigation/routes';
 import { useSheet } from '@ui/shared/sheets/useSheet';
 import { useStoreActions, useStoreState } from '@ui/shared/StoreContext';
 import { HistoryItem } from '../components/HistoryItem';
 
-export function HistoryScreen({
-  navigation,
-}: RouteProps<'History'>): ReactNode {
+export function HistoryScreen(): ReactNode {
   const { loadFirstHistoryPage, loadNextHistoryPage } = useStoreActions();
   const matches = useStoreState(state => state.history.matches);
   const sheet = useSheet<MatchSummary>();
@@ -46,13 +43,7 @@ export function HistoryScreen({
           data={matches}
           keyExtractor={match => match.id}
           renderItem={({ item }) => (
-            <HistoryItem
-              match={item}
-              onOpen={() =>
-                navigation.navigate('PastMatch', { matchId: item.id })
-              }
-              onDelete={() => sheet.showStep(item)}
-            />
+            <HistoryItem match={item} onDelete={sheet.showStep} />
           )}
           maintainVisibleContentPosition={{ disabled: true }}
           onEndReached={loadNextHistoryPage}

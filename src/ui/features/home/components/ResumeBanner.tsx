@@ -1,5 +1,7 @@
+import { useDeferredValue } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { StoreState } from '@data/store/types';
 import type { MatchState } from '@domain/match/types';
 import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
@@ -9,19 +11,26 @@ import { ThemedText } from '@ui/shared/components/ThemedText';
 import { MatchClock, PeriodAndMinute } from '@ui/shared/match/MatchClock';
 import { describeScore } from '@ui/shared/match/resultText';
 import { ScoreLine } from '@ui/shared/match/ScoreLine';
+import { useStoreState } from '@ui/shared/StoreContext';
 import { layout, RADII, SIZES } from '@ui/shared/theme';
 
 interface ResumeBannerProps {
-  match: MatchState;
-  onPress: () => void;
+  onPress: (match: MatchState) => void;
 }
 
-export function ResumeBanner({ match, onPress }: ResumeBannerProps): ReactNode {
+export function selectLiveMatch({ match }: StoreState): MatchState | null {
+  return match?.status === 'finished' ? null : match;
+}
+
+function MatchBanner({
+  match,
+  onPress,
+}: ResumeBannerProps & { match: MatchState }): ReactNode {
   return (
     <Tappable
       role="button"
       accessibilityLabel={`Resume match, ${describeScore(match.record, match.score)}`}
-      onPress={onPress}
+      onPress={() => onPress(match)}
       testID="home-resume"
     >
       <Card>
@@ -40,6 +49,14 @@ export function ResumeBanner({ match, onPress }: ResumeBannerProps): ReactNode {
         </Surface>
       </Card>
     </Tappable>
+  );
+}
+
+export function ResumeBanner({ onPress }: ResumeBannerProps): ReactNode {
+  const match = useStoreState(selectLiveMatch);
+  // Home stays mounted beneath the match, whose saves must paint first.
+  return useDeferredValue(
+    match && <MatchBanner match={match} onPress={onPress} />,
   );
 }
 

@@ -9,17 +9,16 @@ import { getRouteForStatus } from '@ui/shared/navigation/routes';
 import type { RouteProps } from '@ui/shared/navigation/routes';
 import { ConfirmStep } from '@ui/shared/sheets/ConfirmStep';
 import { useSheet } from '@ui/shared/sheets/useSheet';
-import { useStoreState } from '@ui/shared/StoreContext';
+import { useServices, useStoreState } from '@ui/shared/StoreContext';
 import { layout, SPACING, useIsCompact } from '@ui/shared/theme';
 import { PitchDrawing } from '../components/PitchDrawing';
-import { ResumeBanner } from '../components/ResumeBanner';
+import { ResumeBanner, selectLiveMatch } from '../components/ResumeBanner';
 
 export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
   const sheet = useSheet<MatchState>();
   const isCompact = useIsCompact();
-  const liveMatch = useStoreState(({ match }) =>
-    match?.status === 'finished' ? null : match,
-  );
+  const { store } = useServices();
+  const hasLiveMatch = useStoreState(state => selectLiveMatch(state) !== null);
   const isEmpty = useStoreState(
     ({ match, lastFinishedFormatId, savedFormats }) =>
       !match && lastFinishedFormatId === null && savedFormats.length === 0,
@@ -27,6 +26,15 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
   const openSetup = (): void => navigation.navigate('Setup');
   const resumeMatch = ({ status }: MatchState): void =>
     navigation.navigate(getRouteForStatus(status));
+
+  function startNewMatch(): void {
+    const liveMatch = selectLiveMatch(store.getState());
+    if (liveMatch) {
+      sheet.showStep(liveMatch);
+    } else {
+      openSetup();
+    }
+  }
 
   return (
     <Screen
@@ -48,8 +56,8 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
           <Button
             label="New match"
             icon="plus"
-            tone={liveMatch ? 'outlined' : 'primary'}
-            onPress={liveMatch ? () => sheet.showStep(liveMatch) : openSetup}
+            tone={hasLiveMatch ? 'outlined' : 'primary'}
+            onPress={startNewMatch}
             testID="home-new-match"
           />
           {!isEmpty && (
@@ -83,7 +91,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
           </ThemedText>
         </View>
         <View style={styles.center}>
-          {!(liveMatch && isCompact) && <PitchDrawing />}
+          {!(hasLiveMatch && isCompact) && <PitchDrawing />}
           {isEmpty && (
             <ThemedText color="secondary" style={layout.centeredText}>
               Name two teams and kick off. Every tap is saved on this phone,
@@ -91,12 +99,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
             </ThemedText>
           )}
         </View>
-        {liveMatch && (
-          <ResumeBanner
-            match={liveMatch}
-            onPress={() => resumeMatch(liveMatch)}
-          />
-        )}
+        <ResumeBanner onPress={resumeMatch} />
       </ScrollView>
     </Screen>
   );

@@ -29,7 +29,8 @@ export function ActionBar({ match, actions }: LiveProps): ReactNode {
         icon={EVENT_APPEARANCE[type].icon}
         tone={tone}
         isEnabled={available[type]}
-        onPress={() => actions.promptForTeam(type)}
+        action={type}
+        onPress={actions.startAction}
       />
     );
   }
@@ -52,33 +53,36 @@ export function ActionBar({ match, actions }: LiveProps): ReactNode {
           detail={lastEvent && EVENT_APPEARANCE[lastEvent.type].name}
           icon="undo"
           isEnabled={available.undo}
-          onPress={actions.requestUndo}
+          action="undo"
+          onPress={actions.startAction}
         />
         <ActionButton
           label="Stoppage"
           isEnabled={available.stoppageStart || available.stoppageEnd}
-          onPress={() =>
-            actions.saveTimingEvent(
-              available.stoppageEnd ? 'stoppageEnd' : 'stoppageStart',
-            )
-          }
+          onPress={actions.startAction}
           {...(available.stoppageEnd
-            ? { icon: 'play', detail: 'Resume', tone: 'amber' }
-            : { icon: 'pause' })}
+            ? {
+                action: 'stoppageEnd',
+                icon: 'play',
+                detail: 'Resume',
+                tone: 'amber',
+              }
+            : { action: 'stoppageStart', icon: 'pause' })}
         />
         <ActionButton
           label="Period"
           icon="whistle"
           isEnabled={available.periodStart || available.periodEnd}
+          onPress={actions.startAction}
           {...(available.periodStart
             ? {
                 detail: `Start ${match.nextPeriod?.period}`,
                 tone: 'amber',
-                onPress: () => actions.saveTimingEvent('periodStart'),
+                action: 'periodStart',
               }
             : {
                 detail: `End ${match.currentRun.period}`,
-                onPress: actions.confirmPeriodEnd,
+                action: 'periodEnd',
               })}
         />
         {renderTeamAction('red', 'red')}
@@ -89,7 +93,8 @@ export function ActionBar({ match, actions }: LiveProps): ReactNode {
           detail={isLimitReached ? 'Limit reached' : undefined}
           icon={EVENT_APPEARANCE.subOut.icon}
           isEnabled={available.subOut.home && available.subOut.away}
-          onPress={() => actions.promptForTeam('subOut')}
+          action="subOut"
+          onPress={actions.startAction}
         />
         {renderTeamAction('corner')}
         {renderTeamAction('goal', 'primary')}

@@ -45,6 +45,7 @@ export function Scoreboard({
       alwaysBounceVertical={false}
       style={styles.scoreboard}
       contentContainerStyle={styles.content}
+      testID="scoreboard"
     >
       <View>
         <Tappable

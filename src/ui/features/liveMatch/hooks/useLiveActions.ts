@@ -12,15 +12,16 @@ import type { SheetController } from '@ui/shared/sheets/useSheet';
 import { useServices } from '@ui/shared/StoreContext';
 import type { LiveStep } from '../sheets/LiveStep';
 
+export type BarAction =
+  | Exclude<TeamEventType | TimingEventType, 'sinBin' | 'matchTermination'>
+  | 'undo';
+
 export interface LiveActions {
   showStep(step: LiveStep): void;
   closeSheet(): void;
-  promptForTeam(type: TeamEventType): void;
+  startAction(action: BarAction): void;
   /** Commits the event, then asks for its players. `at` defaults to now. */
   saveTeamEvent(type: TeamEventType, team: Team, at?: number): void;
-  saveTimingEvent(type: TimingEventType): void;
-  confirmPeriodEnd(): void;
-  requestUndo(): void;
   editEvent(event: MatchEvent): void;
   clearSinBin(sinBin: SinBin): void;
 }
@@ -53,18 +54,32 @@ export function useLiveActions({
       }
     }
 
+    function startAction(type: BarAction): void {
+      const at = clock.getNowMs();
+      switch (type) {
+        case 'undo':
+          requestUndo();
+          break;
+        case 'periodEnd':
+          showStep({ kind: 'periodEnd', at });
+          break;
+        case 'periodStart':
+        case 'stoppageStart':
+        case 'stoppageEnd':
+          saveEvent({ type, at });
+          break;
+        default:
+          showStep({ kind: 'team', type, at });
+      }
+    }
+
     return {
       showStep,
       closeSheet,
-      requestUndo,
+      startAction,
       editEvent,
-      promptForTeam: type =>
-        showStep({ kind: 'team', type, at: clock.getNowMs() }),
       saveTeamEvent: (type, team, at = clock.getNowMs()) =>
         saveEvent({ type, team, at }, promptForPlayers),
-      saveTimingEvent: type => saveEvent({ type, at: clock.getNowMs() }),
-      confirmPeriodEnd: () =>
-        showStep({ kind: 'periodEnd', at: clock.getNowMs() }),
       clearSinBin: sinBin =>
         clock.getNowMs() >= sinBin.endsAt
           ? returnPlayer(sinBin.eventId)

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, within } from '@testing-library/react-native';
 import { AccessibilityInfo } from 'react-native';
 import { startTestMatch } from '@test/createMatchDriver';
 import {
@@ -14,6 +14,21 @@ import {
 
 const getEventItem = (index: number) =>
   screen.getAllByTestId('event-item')[index];
+
+test.each(['scoreboard', 'action-bar'])(
+  'large system text scales the %s by at most 15%%',
+  async testID => {
+    const driver = startTestMatch({ sinBinEnabled: true, subLimit: 1 });
+    driver.saveTeamEvent('sinBin', 'home');
+    driver.saveTeamEvent('subOut', 'home');
+    driver.saveTimingEvent('stoppageStart');
+    await resumeMatch(driver);
+    const scales = within(screen.getByTestId(testID))
+      .getAllByText(/./)
+      .map(text => text.props.maxFontSizeMultiplier);
+    expect(Math.max(...scales)).toBe(1.15);
+  },
+);
 
 describe('clock', () => {
   test('is right on return to the foreground, before any tick', async () => {

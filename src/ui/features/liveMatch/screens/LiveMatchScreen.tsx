@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import type { ReactNode } from 'react';
 import { Screen } from '@ui/shared/components/Screen';
 import { useCurrentMatch } from '@ui/shared/navigation/useCurrentMatch';
@@ -11,6 +12,8 @@ export function LiveMatchScreen(): ReactNode {
   const sheet = useSheet<LiveStep>();
   const match = useCurrentMatch(sheet.step !== null);
   const actions = useLiveActions(sheet);
+  // While the sheet is open, it paints before the body that it covers.
+  const deferredMatch = useDeferredValue(match);
   return (
     <Screen
       sheet={sheet}
@@ -18,7 +21,10 @@ export function LiveMatchScreen(): ReactNode {
         <LiveSheetContent step={step} match={match} actions={actions} />
       )}
     >
-      <LiveMatchBody match={match} actions={actions} />
+      <LiveMatchBody
+        match={sheet.isOpen ? deferredMatch : match}
+        actions={actions}
+      />
     </Screen>
   );
 }
