@@ -8,6 +8,7 @@ import {
   SIZES,
   SPACING,
   TEXT_VARIANTS,
+  useMaxTextScale,
   usePalette,
 } from '../theme';
 
@@ -29,7 +30,7 @@ export function TextField({
       aria-label={accessibilityLabel}
       autoComplete="off"
       autoCorrect={false}
-      maxFontSizeMultiplier={TEXT_VARIANTS.body.maxScale}
+      maxFontSizeMultiplier={useMaxTextScale('body')}
       placeholderTextColor={usePalette().text.secondary.color}
       style={[styles.input, hasError && styles.invalid, style]}
       {...props}

@@ -1,8 +1,7 @@
-import { useContext } from 'react';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import type { TextProps } from 'react-native';
-import { MaxTextScaleContext, TEXT_VARIANTS, useContentColor } from '../theme';
+import { TEXT_VARIANTS, useContentColor, useMaxTextScale } from '../theme';
 import type { TextColorName, TextVariantName } from '../theme';
 
 export interface ThemedTextProps extends TextProps {
@@ -16,13 +15,10 @@ export function ThemedText({
   style,
   ...props
 }: ThemedTextProps): ReactNode {
-  const colorStyle = useContentColor(color);
-  const regionMaxScale = useContext(MaxTextScaleContext);
-  const { style: variantStyle, maxScale } = TEXT_VARIANTS[variant];
   return (
     <Text
-      maxFontSizeMultiplier={Math.min(maxScale, regionMaxScale)}
-      style={[variantStyle, colorStyle, style]}
+      maxFontSizeMultiplier={useMaxTextScale(variant)}
+      style={[TEXT_VARIANTS[variant].style, useContentColor(color), style]}
       {...props}
     />
   );

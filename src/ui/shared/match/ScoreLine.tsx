@@ -4,7 +4,7 @@ import { getTeamName } from '@domain/match/teams';
 import type { PerTeam, Team, TeamNames } from '@domain/match/types';
 import { Surface } from '../components/Surface';
 import { ThemedText } from '../components/ThemedText';
-import { layout, RADII, SPACING } from '../theme';
+import { FIXED_REGION_MAX_SCALE, layout, RADII, SPACING } from '../theme';
 
 /** A longer name does not fit beside the score on a 320 pt screen. */
 const MAX_INLINE_NAME_LENGTH = 9;
@@ -33,7 +33,11 @@ export function ScoreLine({
 
   function renderName(team: Team): ReactNode {
     return (
-      <ThemedText variant="strong" style={styles[team]}>
+      <ThemedText
+        variant="strong"
+        maxFontSizeMultiplier={FIXED_REGION_MAX_SCALE}
+        style={styles[team]}
+      >
         {getTeamName(names, team)}
       </ThemedText>
     );

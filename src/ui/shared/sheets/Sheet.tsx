@@ -4,7 +4,14 @@ import { Keyboard, Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useIsGuarded } from '../hooks/useTapGuard';
-import { BACKDROP_COLOR, defineThemedStyles, RADII, SPACING } from '../theme';
+import {
+  BACKDROP_COLOR,
+  defineThemedStyles,
+  MaxTextScaleContext,
+  RADII,
+  SHEET_MAX_SCALE,
+  SPACING,
+} from '../theme';
 import type { SheetController } from './useSheet';
 
 const SLIDE_DURATION_MS = 140;
@@ -70,7 +77,9 @@ export function Sheet<Step>({
         style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}
         testID="sheet"
       >
-        <RetainedContent isOpen={isOpen}>{children}</RetainedContent>
+        <MaxTextScaleContext value={SHEET_MAX_SCALE}>
+          <RetainedContent isOpen={isOpen}>{children}</RetainedContent>
+        </MaxTextScaleContext>
         {isInert && <View style={styles.touchBlocker} />}
       </View>
     </Modal>

@@ -2,13 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { ThemedText } from '../components/ThemedText';
-import {
-  FIXED_REGION_MAX_SCALE,
-  layout,
-  MaxTextScaleContext,
-  SIZES,
-  SPACING,
-} from '../theme';
+import { layout, SIZES, SPACING } from '../theme';
 
 interface SheetStepProps {
   title: string;
@@ -29,27 +23,26 @@ export function SheetStep({
 }: SheetStepProps): ReactNode {
   return (
     <View style={[layout.shrink, layout.stack]}>
-      <MaxTextScaleContext value={FIXED_REGION_MAX_SCALE}>
-        <View style={layout.row}>
-          <View style={styles.heading}>
-            <ThemedText role="heading" variant="heading">
-              {title}
-            </ThemedText>
-            {subtitle !== undefined && (
-              <ThemedText color="secondary">{subtitle}</ThemedText>
-            )}
-          </View>
-          {onClose && (
-            <IconButton
-              icon="close"
-              size="playControl"
-              accessibilityLabel="Close"
-              onPress={onClose}
-              testID="sheet-close"
-            />
+      <View style={layout.row}>
+        <View style={styles.heading}>
+          <ThemedText role="heading" variant="heading">
+            {title}
+          </ThemedText>
+          {subtitle !== undefined && (
+            <ThemedText color="secondary">{subtitle}</ThemedText>
           )}
         </View>
-      </MaxTextScaleContext>
+        {onClose && (
+          <IconButton
+            icon="close"
+            size="playControl"
+            accessibilityLabel="Close"
+            onPress={onClose}
+            testID="sheet-close"
+          />
+        )}
+      </View>
+
       {children && (
         <ScrollView
           keyboardShouldPersistTaps="handled"
@@ -59,9 +52,8 @@ export function SheetStep({
           {children}
         </ScrollView>
       )}
-      <MaxTextScaleContext value={FIXED_REGION_MAX_SCALE}>
-        {footer}
-      </MaxTextScaleContext>
+
+      {footer}
     </View>
   );
 }

@@ -3,6 +3,8 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import { COMPACT_WINDOW_HEIGHT } from './metrics';
 import { DARK_PALETTE, LIGHT_PALETTE } from './palette';
 import type { ColorStyle, Palette, TextColorName } from './palette';
+import { TEXT_VARIANTS } from './typography';
+import type { TextVariantName } from './typography';
 
 export const ThemeContext = createContext(LIGHT_PALETTE);
 
@@ -19,6 +21,13 @@ export function usePalette(): Palette {
 export function useContentColor(name: TextColorName): ColorStyle {
   const palette = usePalette();
   return useContext(ContentColorContext) ?? palette.text[name];
+}
+
+export function useMaxTextScale(variant: TextVariantName): number {
+  return Math.min(
+    TEXT_VARIANTS[variant].maxScale,
+    useContext(MaxTextScaleContext),
+  );
 }
 
 export function useIsCompact(): boolean {

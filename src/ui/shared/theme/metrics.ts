@@ -10,8 +10,8 @@ export const SIZES = {
   /** Minimum touch target during play. */
   playControl: 64,
   tallControl: 84,
-  heroControl: 112,
-  giantControl: 184,
+  largeControl: 112,
+  extraLargeControl: 184,
   badge: 36,
   switchThumb: 24,
   headerSide: 84,

@@ -58,3 +58,6 @@ export type TextVariantName = keyof typeof TEXT_VARIANTS;
 
 /** Text size bound for regions that cannot scroll, such as the scoreboard. */
 export const FIXED_REGION_MAX_SCALE = 1.15;
+
+/** Text size bound for sheets, whose names are half a screen wide. */
+export const SHEET_MAX_SCALE = 1.3;

@@ -34,8 +34,8 @@ export function PitchDrawing(): ReactNode {
 const useStyles = defineThemedStyles(palette => ({
   pitch: {
     flexGrow: 1,
-    minHeight: SIZES.heroControl,
-    maxHeight: 2 * SIZES.heroControl,
+    minHeight: SIZES.largeControl,
+    maxHeight: 2 * SIZES.largeControl,
     marginVertical: SPACING.sm,
     alignItems: 'center',
     justifyContent: 'center',

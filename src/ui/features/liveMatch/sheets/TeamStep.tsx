@@ -44,7 +44,7 @@ export function TeamStep({
               key={team}
               accessibilityLabel={`${caption}, ${teamName}`}
               tone={isSinBin ? 'outlined' : team}
-              size={isSinBin ? 'tallControl' : 'heroControl'}
+              size={isSinBin ? 'tallControl' : 'largeControl'}
               isWrite
               onPress={() => onSelect(buttonType, team)}
               style={layout.fill}

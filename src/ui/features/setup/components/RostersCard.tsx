@@ -58,5 +58,5 @@ export function RostersCard(): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  roster: { height: SIZES.heroControl, textAlignVertical: 'top' },
+  roster: { height: SIZES.largeControl, textAlignVertical: 'top' },
 });

@@ -58,7 +58,7 @@ export function KickControls({ match, onUndo }: KickControlsProps): ReactNode {
             key={label}
             accessibilityLabel={label}
             tone={tone}
-            size={isCompact ? 'heroControl' : 'giantControl'}
+            size={isCompact ? 'largeControl' : 'extraLargeControl'}
             isWrite
             onPress={() =>
               saveEvent({ type: 'penalty', scored, at: clock.getNowMs() })

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { Screen } from '@ui/shared/components/Screen';
 import { ThemedText } from '@ui/shared/components/ThemedText';
 import { FinishStep } from '@ui/shared/match/FinishStep';
@@ -9,7 +9,12 @@ import { UndoStep } from '@ui/shared/match/UndoStep';
 import { useUndo } from '@ui/shared/match/useUndo';
 import { useCurrentMatch } from '@ui/shared/navigation/useCurrentMatch';
 import { useSheet } from '@ui/shared/sheets/useSheet';
-import { layout, SPACING } from '@ui/shared/theme';
+import {
+  FIXED_REGION_MAX_SCALE,
+  layout,
+  MaxTextScaleContext,
+  SPACING,
+} from '@ui/shared/theme';
 import { KickBoard } from '../components/KickBoard';
 import { KickControls } from '../components/KickControls';
 import { KickTurn } from '../components/KickTurn';
@@ -46,13 +51,14 @@ export function ShootoutScreen(): ReactNode {
         onOptionsPress={() => sheet.showStep({ kind: 'options' })}
       />
       <ScrollView contentContainerStyle={styles.page}>
-        <View>
+        <MaxTextScaleContext value={FIXED_REGION_MAX_SCALE}>
           <ThemedText color="secondary" style={layout.centeredText}>
             Match score {score.home}–{score.away}
           </ThemedText>
           <KickBoard match={match} />
-        </View>
-        <KickTurn match={match} />
+
+          <KickTurn match={match} />
+        </MaxTextScaleContext>
       </ScrollView>
     </Screen>
   );
