@@ -1,4 +1,5 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
+import { memo } from 'react';
 import type { ComponentProps, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { ICON_SIZES, useContentColor } from '../theme';
@@ -13,21 +14,19 @@ interface IconProps {
 }
 
 /** A decorative icon, hidden from screen readers. */
-export function Icon({
-  name,
-  size = 'md',
-  color = 'primary',
-}: IconProps): ReactNode {
-  return (
-    <MaterialDesignIcons
-      aria-hidden
-      name={name}
-      size={ICON_SIZES[size]}
-      color={useContentColor(color).color}
-      style={name === 'card' && styles.upright}
-    />
-  );
-}
+export const Icon = memo(
+  ({ name, size = 'md', color = 'primary' }: IconProps): ReactNode => {
+    return (
+      <MaterialDesignIcons
+        aria-hidden
+        name={name}
+        size={ICON_SIZES[size]}
+        color={useContentColor(color).color}
+        style={name === 'card' && styles.upright}
+      />
+    );
+  },
+);
 
 const styles = StyleSheet.create({
   // The font's card glyph is landscape, and a referee's card is portrait.

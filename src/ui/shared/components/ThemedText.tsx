@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { Text } from 'react-native';
 import type { TextProps } from 'react-native';
@@ -9,17 +10,19 @@ export interface ThemedTextProps extends TextProps {
   color?: TextColorName;
 }
 
-export function ThemedText({
-  variant = 'body',
-  color = 'primary',
-  style,
-  ...props
-}: ThemedTextProps): ReactNode {
-  return (
-    <Text
-      maxFontSizeMultiplier={useMaxTextScale(variant)}
-      style={[TEXT_VARIANTS[variant].style, useContentColor(color), style]}
-      {...props}
-    />
-  );
-}
+export const ThemedText = memo(
+  ({
+    variant = 'body',
+    color = 'primary',
+    style,
+    ...props
+  }: ThemedTextProps): ReactNode => {
+    return (
+      <Text
+        maxFontSizeMultiplier={useMaxTextScale(variant)}
+        style={[TEXT_VARIANTS[variant].style, useContentColor(color), style]}
+        {...props}
+      />
+    );
+  },
+);

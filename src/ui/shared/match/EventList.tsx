@@ -54,7 +54,7 @@ export function EventList({
         scrollOffset.current = nativeEvent.contentOffset.y;
       }}
       initialNumToRender={7}
-      windowSize={3}
+      windowSize={2}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}
       tabIndex={0}

@@ -46,6 +46,7 @@ export function HistoryScreen(): ReactNode {
             <HistoryItem match={item} onDelete={sheet.showStep} />
           )}
           maintainVisibleContentPosition={{ disabled: true }}
+          drawDistance={100}
           onEndReached={loadNextHistoryPage}
           onEndReachedThreshold={1}
           testID="history-list"

@@ -1,3 +1,4 @@
+import { useDeferredValue } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { PlayerOption } from '@domain/match/players';
@@ -7,6 +8,9 @@ import { ThemedText } from '@ui/shared/components/ThemedText';
 import { layout } from '@ui/shared/theme';
 import type { ToneName } from '@ui/shared/theme';
 import { VIOLATION_CAPTIONS } from './violationText';
+
+/** Enough names to fill a tall phone. The rest render after the first paint. */
+const INITIAL_OPTION_COUNT = 18;
 
 interface PlayerPickerProps {
   options: PlayerOption[];
@@ -35,9 +39,10 @@ export function PlayerPicker({
   selectedName,
   onSelect,
 }: PlayerPickerProps): ReactNode {
+  const renderedCount = useDeferredValue(Infinity, INITIAL_OPTION_COUNT);
   return (
     <View style={layout.grid}>
-      {options.map(option => {
+      {options.slice(0, renderedCount).map(option => {
         const { name, violation } = option;
         const { tone, caption } = getAppearance(option, selectedName);
         return (
