@@ -55,6 +55,8 @@ export function createAppDriver(page: Page) {
       await page.mouse.click(...point);
       await page.clock.runFor(100);
       await page.mouse.click(...point);
+      // Completes any animation that the second tap started.
+      await page.clock.runFor(1000);
       await page.clock.resume();
     },
     async fillFields(fields: Record<string, string>) {
