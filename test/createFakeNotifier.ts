@@ -1,6 +1,6 @@
 import type {
   Notifier,
-  PermissionStatus,
+  AlertPermissions,
   ScheduledAlert,
 } from '@data/notifications/Notifier';
 import type { FakeClock } from './createFakeClock';
@@ -9,7 +9,7 @@ export interface FakeNotifier extends Notifier {
   calls: { method: keyof Notifier; argument?: unknown }[];
   pendingAlerts: Map<string, ScheduledAlert>;
   firedAlerts: ScheduledAlert[];
-  permissions: PermissionStatus;
+  permissions: AlertPermissions;
   /** The user's answer to the permission prompt. */
   grantsPermission: boolean;
   /** Methods that reject when called. */

@@ -6,14 +6,14 @@ export interface ScheduledAlert {
   body: string;
 }
 
-export interface PermissionStatus {
+export interface AlertPermissions {
   /** False until the user allows notifications, so also before the prompt. */
   notifications: boolean;
   /** False where Android withholds exact alarms, so alerts can arrive late. */
   exactAlarms: boolean;
 }
 
-export type PermissionName = keyof PermissionStatus;
+export type PermissionName = keyof AlertPermissions;
 
 /** The operating system's scheduler of local notifications. */
 export interface Notifier {
@@ -25,7 +25,7 @@ export interface Notifier {
   cancelAlert(alertId: string): Promise<void>;
   /** Returns the ids of pending alerts. Delivered alerts are not included. */
   listAlerts(): Promise<string[]>;
-  getPermissionStatus(): Promise<PermissionStatus>;
+  getPermissionStatus(): Promise<AlertPermissions>;
   /** Shows the notification prompt, if the system still allows one. */
   requestPermission(): Promise<void>;
   openPermissionSettings(permission: PermissionName): Promise<void>;

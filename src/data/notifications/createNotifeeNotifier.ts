@@ -11,15 +11,14 @@ import notifee, {
   type TimestampTrigger,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
+import { SECOND_MS } from '@domain/match/clock';
 import type { Clock } from '../Services';
 import type {
   Notifier,
   PermissionName,
-  PermissionStatus,
+  AlertPermissions,
   ScheduledAlert,
 } from './Notifier';
-
-const MS_PER_SECOND = 1000;
 
 /** Android 8+ reads these from the channel, Android 7 from the notification. */
 const ANDROID_ALERT_OPTIONS = {
@@ -84,7 +83,7 @@ function createTrigger(
   return {
     type: TriggerType.TIMESTAMP,
     // iOS truncates `timestamp` to seconds, which would fire before firesAtMs.
-    timestamp: Math.ceil(firesAtMs / MS_PER_SECOND) * MS_PER_SECOND,
+    timestamp: Math.ceil(firesAtMs / SECOND_MS) * SECOND_MS,
     alarmManager: {
       // Without the permission, an exact type resolves and schedules nothing.
       type: canScheduleExactAlarms(settings)
@@ -94,7 +93,7 @@ function createTrigger(
   };
 }
 
-async function getPermissionStatus(): Promise<PermissionStatus> {
+async function getPermissionStatus(): Promise<AlertPermissions> {
   const [settings, isChannelBlocked] = await Promise.all([
     notifee.getNotificationSettings(),
     notifee.isChannelBlocked(ANDROID_CHANNEL.id),

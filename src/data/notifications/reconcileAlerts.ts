@@ -1,11 +1,11 @@
 import { listOpenSinBins } from '@domain/match/sinBins';
 import { getTeamName } from '@domain/match/teams';
 import type { MatchState } from '@domain/match/types';
-import type { Notifier, PermissionStatus, ScheduledAlert } from './Notifier';
+import type { Notifier, AlertPermissions, ScheduledAlert } from './Notifier';
 
 export interface AlertStatus {
   /** Null until the system has reported it. */
-  permissions: PermissionStatus | null;
+  permissions: AlertPermissions | null;
   /** True if a notifier call rejected during the last reconciliation. */
   hasFailed: boolean;
 }

@@ -30,7 +30,7 @@ export function getMatchMinute(state: MatchState, nowMs: number): number {
   return state.currentRun.offsetMin + elapsedMin + 1;
 }
 
-export function getPeriodLabel(state: MatchState): PeriodLabel {
+export function getPeriodOrBreak(state: MatchState): PeriodLabel {
   switch (state.status) {
     case 'halfTime':
       return 'HT';

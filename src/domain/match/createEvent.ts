@@ -1,5 +1,5 @@
 import { canCorrectClock, getAvailableActions } from './availableActions';
-import { getMatchMinute, getPeriodLabel } from './clock';
+import { getMatchMinute, getPeriodOrBreak } from './clock';
 import { getKickingTeam } from './shootout';
 import type {
   MatchEvent,
@@ -41,7 +41,7 @@ export function getEventTime(
   // A goal or corner entered at half time happened in the period before it.
   const isPlayEvent = type === 'goal' || type === 'corner';
   return {
-    period: isPlayEvent ? state.currentPeriod : getPeriodLabel(state),
+    period: isPlayEvent ? state.currentPeriod : getPeriodOrBreak(state),
     matchMinute: getMatchMinute(state, at),
   };
 }

@@ -1,5 +1,5 @@
 import { startTestMatch } from '@test/createMatchDriver';
-import { getPeriodLabel } from './clock';
+import { getPeriodOrBreak } from './clock';
 
 test.each([
   [1, 'none', null, 'halfTime', 'HT', null],
@@ -31,7 +31,7 @@ test.each([
     }
     driver.endPeriods(1);
     expect(driver.getMatch()).toMatchObject({ status, winner });
-    expect(getPeriodLabel(driver.getMatch())).toBe(expectedLabel);
+    expect(getPeriodOrBreak(driver.getMatch())).toBe(expectedLabel);
   },
 );
 

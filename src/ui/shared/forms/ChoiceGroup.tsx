@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { ToggleButton } from '../components/ToggleButton';
+import { CheckableButton } from '../components/CheckableButton';
 import { layout } from '../theme';
 
 interface ChoiceGroupProps<Value> {
@@ -23,7 +23,7 @@ export function ChoiceGroup<Value extends string | number>({
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={layout.grid}>
       {choices.map(({ value, label }) => (
-        <ToggleButton
+        <CheckableButton
           key={value}
           role="radio"
           label={label}

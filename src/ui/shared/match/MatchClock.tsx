@@ -3,7 +3,7 @@ import {
   formatClock,
   getElapsedMs,
   getMatchMinute,
-  getPeriodLabel,
+  getPeriodOrBreak,
   MINUTE_MS,
 } from '@domain/match/clock';
 import type { MatchState } from '@domain/match/types';
@@ -32,7 +32,7 @@ export function MatchClock({
 
 /** Renders `2H · 56'`, or `HT` in a break, inside a text element. */
 export function PeriodAndMinute({ match }: MatchProps): ReactNode {
-  const period = getPeriodLabel(match);
+  const period = getPeriodOrBreak(match);
   const time = formatEventTime(match.record.formatSnapshot, {
     period,
     matchMinute: getMatchMinute(match, useClockTick()),

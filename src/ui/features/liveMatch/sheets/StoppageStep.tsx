@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { DescribeStoppageCommand } from '@domain/match/commands';
 import { getTeamName, TEAMS } from '@domain/match/teams';
 import type { MatchEvent } from '@domain/match/types';
-import { ToggleButton } from '@ui/shared/components/ToggleButton';
+import { CheckableButton } from '@ui/shared/components/CheckableButton';
 import { formatEventTime } from '@ui/shared/match/eventText';
 import type { MatchStepProps } from '@ui/shared/match/MatchStepProps';
 import { SheetStep } from '@ui/shared/sheets/SheetStep';
@@ -59,7 +59,7 @@ export function StoppageStep({
     >
       <View style={layout.grid}>
         {COMMON_REASONS.map(reason => (
-          <ToggleButton
+          <CheckableButton
             key={reason}
             role="checkbox"
             label={reason}
@@ -72,7 +72,7 @@ export function StoppageStep({
       </View>
       <View style={layout.grid}>
         {TEAMS.map(team => (
-          <ToggleButton
+          <CheckableButton
             key={team}
             role="checkbox"
             label={getTeamName(record, team)}

@@ -6,16 +6,16 @@ import type { ButtonProps } from './Button';
 /** Matches a label, or a word of it, that half of a 320 pt row cannot hold. */
 const LONG_LABEL = /.{22}|\S{11}/;
 
-interface ToggleButtonProps extends ButtonProps {
+interface CheckableButtonProps extends ButtonProps {
   role: 'radio' | 'checkbox';
   isChecked: boolean;
 }
 
 /** A grid cell that shows a tick and fills with `tone` while it is checked. */
-export function ToggleButton({
+export function CheckableButton({
   tone = 'primary',
   ...props
-}: ToggleButtonProps): ReactNode {
+}: CheckableButtonProps): ReactNode {
   return (
     <Button
       hasUserText
