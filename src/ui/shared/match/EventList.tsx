@@ -1,4 +1,11 @@
-import { useCallback, useEffect, useMemo, useRef } from 'react';
+import {
+  useCallback,
+  useEffect,
+  useEffectEvent,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import type { ListRenderItem } from 'react-native';
@@ -22,12 +29,13 @@ export function EventList({
   onEdit,
 }: EventListProps): ReactNode {
   const listRef = useRef<FlatList<MatchEvent>>(null);
-  const scrollOffset = useRef(0);
-  useEffect(() => {
-    if (scrollOffset.current > 0) {
+  const [isScrolled, setIsScrolled] = useState(false);
+  const scrollToNewest = useEffectEvent(() => {
+    if (isScrolled) {
       listRef.current?.scrollToOffset({ offset: 0, animated: false });
     }
-  }, [events.length]);
+  });
+  useEffect(() => scrollToNewest(), [events.length]);
 
   const newestFirst = useMemo(() => [...events].reverse(), [events]);
   const renderEvent = useCallback<ListRenderItem<MatchEvent>>(
@@ -50,11 +58,13 @@ export function EventList({
       ref={listRef}
       data={newestFirst}
       renderItem={renderEvent}
-      onScroll={({ nativeEvent }) => {
-        scrollOffset.current = nativeEvent.contentOffset.y;
-      }}
+      onScroll={({ nativeEvent }) =>
+        setIsScrolled(nativeEvent.contentOffset.y > 0)
+      }
       initialNumToRender={7}
-      windowSize={2}
+      // Few mounted rows keep a save fast. Scrolling needs rows rendered well
+      // ahead, because the list adds them at low priority.
+      windowSize={isScrolled ? 21 : 2}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyContent}
       tabIndex={0}
