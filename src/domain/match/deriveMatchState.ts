@@ -76,6 +76,7 @@ function endPeriod(state: MatchState, atMs: number): void {
     state.status = 'halfTime';
   } else if (isLevel && state.nextPeriod) {
     state.status = 'breakBeforeET';
+    state.hasReachedExtraTime = true;
   } else if (isLevel && hasShootout(state.record.formatSnapshot.tieBreak)) {
     state.status = 'shootout';
     state.currentPeriod = 'PENS';
@@ -156,6 +157,7 @@ function applyEvent(state: MatchState, event: MatchEvent): void {
 export function deriveMatchState(record: MatchRecord): MatchState {
   const state: MatchState = {
     record,
+    hasReachedExtraTime: false,
     winner: null,
     finishedAt: null,
     score: { home: 0, away: 0 },

@@ -4,14 +4,9 @@ import type { MatchEvent, MatchState, Team } from './types';
 /** Returns the current per-team limit, or `Infinity` if there is none. */
 export function getSubstitutionLimit(state: MatchState): number {
   const { subLimit, extraTimeSubstitutionCount } = state.record.formatSnapshot;
-  const hasRegulationEnded =
-    state.status === 'breakBeforeET' ||
-    state.currentRun.isExtraTime ||
-    // A match that was finished in that break keeps the allowance.
-    state.record.events.at(-1)?.period === 'Break';
   return (
     (subLimit ?? Infinity) +
-    (hasRegulationEnded ? extraTimeSubstitutionCount : 0)
+    (state.hasReachedExtraTime ? extraTimeSubstitutionCount : 0)
   );
 }
 

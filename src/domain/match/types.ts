@@ -96,6 +96,8 @@ export interface MatchState {
   status: PlayStatus;
   /** During a break, the period that has just ended. */
   currentPeriod: Period;
+  /** True from the break before extra time onwards. */
+  hasReachedExtraTime: boolean;
   winner: Winner | null;
   finishedAt: number | null;
   score: PerTeam<number>;
