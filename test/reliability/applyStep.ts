@@ -1,3 +1,4 @@
+import { selectLiveMatch } from '@data/store/selectLiveMatch';
 import type { WriteResult } from '@data/store/types';
 import type { FormatRules } from '@domain/format/types';
 import { getPlayerFields } from '@domain/match/players';
@@ -121,7 +122,7 @@ export function applyStep(
       driver.relaunchStore();
       return undefined;
     case 'startMatch':
-      if (match && match.status !== 'finished' && !step.discardsMatch) {
+      if (selectLiveMatch(driver.store.getState()) && !step.discardsMatch) {
         return undefined;
       }
       return actions.startMatch({

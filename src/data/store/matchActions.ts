@@ -11,6 +11,7 @@ import { listFormats, saveFormat } from '../db/formatRepository';
 import { getLastFinishedFormatId } from '../db/historyRepository';
 import { deleteMatch, saveMatchChanges } from '../db/matchRepository';
 import { createId } from './createId';
+import { selectLiveMatch } from './selectLiveMatch';
 import type { CommitCallback, StoreContext, WriteResult } from './types';
 import { commitWrite } from './writes';
 
@@ -76,7 +77,7 @@ export function createMatchActions(context: StoreContext): MatchActions {
   return {
     startMatch({ newFormatName, ...setup }, onCommit) {
       const nowMs = clock.getNowMs();
-      const previous = getState().match;
+      const liveMatch = selectLiveMatch(getState());
       const formatSnapshot = newFormatName
         ? {
             ...setup.formatSnapshot,
@@ -95,8 +96,8 @@ export function createMatchActions(context: StoreContext): MatchActions {
       return commitWrite(context, {
         onCommit,
         executeStatements() {
-          if (previous && previous.status !== 'finished') {
-            deleteMatch(sqlConnection, previous.record.id);
+          if (liveMatch) {
+            deleteMatch(sqlConnection, liveMatch.record.id);
           }
           saveMatchChanges(sqlConnection, null, match);
           if (!newFormatName) {

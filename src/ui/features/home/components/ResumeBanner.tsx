@@ -1,7 +1,7 @@
 import { useDeferredValue } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { StoreState } from '@data/store/types';
+import { selectLiveMatch } from '@data/store/selectLiveMatch';
 import type { MatchState } from '@domain/match/types';
 import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
@@ -16,10 +16,6 @@ import { layout, RADII, SIZES } from '@ui/shared/theme';
 
 interface ResumeBannerProps {
   onPress: (match: MatchState) => void;
-}
-
-export function selectLiveMatch({ match }: StoreState): MatchState | null {
-  return match?.status === 'finished' ? null : match;
 }
 
 function MatchBanner({

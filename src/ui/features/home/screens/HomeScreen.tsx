@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { selectLiveMatch } from '@data/store/selectLiveMatch';
 import type { MatchState } from '@domain/match/types';
 import { Button } from '@ui/shared/components/Button';
 import { Screen } from '@ui/shared/components/Screen';
@@ -12,7 +13,7 @@ import { useSheet } from '@ui/shared/sheets/useSheet';
 import { useServices, useStoreState } from '@ui/shared/StoreContext';
 import { layout, SPACING, useIsCompact } from '@ui/shared/theme';
 import { PitchDrawing } from '../components/PitchDrawing';
-import { ResumeBanner, selectLiveMatch } from '../components/ResumeBanner';
+import { ResumeBanner } from '../components/ResumeBanner';
 
 export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
   const sheet = useSheet<MatchState>();
