@@ -2,7 +2,7 @@ import {
   listSinBinAlerts,
   reconcileAlerts,
 } from '../notifications/reconcileAlerts';
-import type { StoreContext } from './types';
+import type { ActionContext } from './types';
 
 export interface AlertActions {
   /**
@@ -13,7 +13,7 @@ export interface AlertActions {
 }
 
 /** Also subscribes to the store, so that alerts follow every match change. */
-export function createAlertActions(context: StoreContext): AlertActions {
+export function createAlertActions(context: ActionContext): AlertActions {
   const { notifier, clock, getState, setState } = context;
   let queue = Promise.resolve();
   let hasRequestedPermission = false;

@@ -1,7 +1,7 @@
 import type { FormatRules } from '@domain/format/types';
 import { deleteFormat, listFormats, saveFormat } from '../db/formatRepository';
 import { createId } from './createId';
-import type { CommitCallback, StoreContext, WriteResult } from './types';
+import type { CommitCallback, ActionContext, WriteResult } from './types';
 import { commitWrite } from './writes';
 
 export interface SaveFormatCommand {
@@ -19,7 +19,7 @@ export interface FormatActions {
   deleteFormat(formatId: string, onCommit?: CommitCallback): WriteResult;
 }
 
-export function createFormatActions(context: StoreContext): FormatActions {
+export function createFormatActions(context: ActionContext): FormatActions {
   const { sqlConnection, clock } = context;
 
   function changeFormats(

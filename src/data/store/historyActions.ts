@@ -3,7 +3,7 @@ import type { MatchState } from '@domain/match/types';
 import { getLastFinishedFormatId, listMatches } from '../db/historyRepository';
 import type { MatchSummary } from '../db/historyRepository';
 import { deleteMatch, loadMatch } from '../db/matchRepository';
-import type { CommitCallback, StoreContext, WriteResult } from './types';
+import type { CommitCallback, ActionContext, WriteResult } from './types';
 import { commitWrite } from './writes';
 
 export const HISTORY_PAGE_SIZE = 20;
@@ -16,7 +16,7 @@ export interface HistoryActions {
   deleteMatch(matchId: string, onCommit?: CommitCallback): WriteResult;
 }
 
-export function createHistoryActions(context: StoreContext): HistoryActions {
+export function createHistoryActions(context: ActionContext): HistoryActions {
   const { sqlConnection, getState, setState } = context;
 
   function loadPageAfter(loadedMatches: MatchSummary[]): void {

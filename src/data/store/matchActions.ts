@@ -12,7 +12,7 @@ import { getLastFinishedFormatId } from '../db/historyRepository';
 import { deleteMatch, saveMatchChanges } from '../db/matchRepository';
 import { createId } from './createId';
 import { selectLiveMatch } from './selectLiveMatch';
-import type { CommitCallback, StoreContext, WriteResult } from './types';
+import type { CommitCallback, ActionContext, WriteResult } from './types';
 import { commitWrite } from './writes';
 
 export interface StartMatchCommand extends MatchSetup {
@@ -37,7 +37,7 @@ export interface MatchActions {
   undoLastEvent(onCommit?: CommitCallback): WriteResult;
 }
 
-export function createMatchActions(context: StoreContext): MatchActions {
+export function createMatchActions(context: ActionContext): MatchActions {
   const { sqlConnection, clock, getState } = context;
 
   function changeMatch(

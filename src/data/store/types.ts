@@ -35,4 +35,4 @@ export interface StoreState {
   alertStatus: AlertStatus;
 }
 
-export type StoreContext = Services & StoreApi<StoreState>;
+export type ActionContext = Services & StoreApi<StoreState>;

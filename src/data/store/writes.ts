@@ -1,13 +1,13 @@
 import { isCorruptionError } from '../db/errors';
 import { runInTransaction } from '../db/runInTransaction';
-import type { StoreContext, StoreState, Write, WriteResult } from './types';
+import type { ActionContext, StoreState, Write, WriteResult } from './types';
 
 export interface WriteActions {
   retryFailedWrite(): WriteResult;
   dismissFailedWrite(): void;
 }
 
-function attemptWrite(context: StoreContext, write: Write): WriteResult {
+function attemptWrite(context: ActionContext, write: Write): WriteResult {
   let changes: Partial<StoreState>;
   try {
     changes = runInTransaction(context.sqlConnection, write.executeStatements);
@@ -28,14 +28,14 @@ function attemptWrite(context: StoreContext, write: Write): WriteResult {
  * Commits `write` and then publishes its state. Refuses while another write
  * awaits Retry, because that one was computed from the current state.
  */
-export function commitWrite(context: StoreContext, write: Write): WriteResult {
+export function commitWrite(context: ActionContext, write: Write): WriteResult {
   const { failedWrite, fatalError } = context.getState();
   return failedWrite || fatalError
     ? 'actionUnavailable'
     : attemptWrite(context, write);
 }
 
-export function createWriteActions(context: StoreContext): WriteActions {
+export function createWriteActions(context: ActionContext): WriteActions {
   return {
     retryFailedWrite() {
       const { failedWrite, fatalError } = context.getState();

@@ -30,6 +30,7 @@ export type IntegerFieldName = keyof typeof INTEGER_FIELDS;
 /** Returns the integer that `text` spells in digits, or null. */
 export function parseInteger(text: string): number | null {
   const digits = sanitizeText(text).normalize('NFKC');
+  // Adding 0 converts -0 to 0.
   return /^[+-]?\d+$/.test(digits) ? Number(digits) + 0 : null;
 }
 

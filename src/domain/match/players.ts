@@ -90,7 +90,7 @@ export function listPlayerOptions(
     }
   }
   const checkEligibility = createEligibilityCheck(record, event, field);
-  const bookedKeys = collectPlayerKeys(
+  const yellowCardKeys = collectPlayerKeys(
     record.events,
     team,
     other => other.id !== event.id && isYellowCard(other),
@@ -101,7 +101,7 @@ export function listPlayerOptions(
     if (name !== null && !options.has(key)) {
       options.set(key, {
         name,
-        hasYellowCard: bookedKeys.has(key),
+        hasYellowCard: yellowCardKeys.has(key),
         violation: checkEligibility(key),
       });
     }

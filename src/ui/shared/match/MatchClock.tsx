@@ -22,9 +22,9 @@ export function MatchClock({
   ...props
 }: MatchProps & ThemedTextProps): ReactNode {
   const elapsedMs = getElapsedMs(match, useClockTick());
-  const isOvertime = elapsedMs >= match.currentRun.lengthMin * MINUTE_MS;
+  const isAddedTime = elapsedMs >= match.currentRun.lengthMin * MINUTE_MS;
   return (
-    <ThemedText color={isOvertime ? 'warning' : 'primary'} {...props}>
+    <ThemedText color={isAddedTime ? 'warning' : 'primary'} {...props}>
       {formatClock(elapsedMs)}
     </ThemedText>
   );
