@@ -1,0 +1,78 @@
+import { getNameKey } from '../text';
+import { getNameSimilarity } from './nameSimilarity';
+import type { PlayerLabelParts } from './playerLabel';
+import { formatPlayerLabel, parsePlayerLabel } from './playerLabel';
+
+export interface PlayerResolution {
+  label: string;
+  /** Whether `label` is exactly one of `knownLabels`. */
+  isKnown: boolean;
+  /** Known labels that `label` resembles, likeliest first. Empty if known. */
+  candidateLabels: string[];
+}
+
+interface Player extends PlayerLabelParts {
+  label: string;
+}
+
+// Ranks an equal shirt number below equal letters and above a partial name.
+const SHIRT_NUMBER_SCORE = 3.5;
+
+function createPlayer(label: string): Player {
+  return { ...parsePlayerLabel(label), label };
+}
+
+/** Returns the only player that the strictest satisfied condition selects. */
+function findEqualPlayer(
+  typed: Player,
+  players: readonly Player[],
+): Player | undefined {
+  const hasEqualName = (player: Player): boolean =>
+    getNameKey(player.name) === getNameKey(typed.name);
+  const hasEqualNumber = (player: Player): boolean =>
+    player.shirtNumber === typed.shirtNumber;
+  const conditions: ((player: Player) => boolean)[] = [
+    player => player.label === typed.label,
+    player => typed.name === '' && player.label === formatPlayerLabel(typed),
+    player => getNameKey(player.label) === getNameKey(typed.label),
+    player => hasEqualName(player) && hasEqualNumber(player),
+    player => typed.shirtNumber === null && hasEqualName(player),
+    player => typed.name === '' && hasEqualNumber(player),
+  ];
+  const equalPlayers = conditions
+    .map(condition => players.filter(condition))
+    .find(selectedPlayers => selectedPlayers.length > 0);
+  return equalPlayers?.length === 1 ? equalPlayers[0] : undefined;
+}
+
+function scoreCandidate(typed: Player, player: Player): number {
+  const nameScore = getNameSimilarity(typed.name, player.name);
+  if (typed.shirtNumber === null || player.shirtNumber === null) {
+    return nameScore;
+  }
+  return typed.shirtNumber === player.shirtNumber
+    ? nameScore + SHIRT_NUMBER_SCORE
+    : nameScore / 2;
+}
+
+/** Resolves sanitized, non-blank `text` against one team's `knownLabels`. */
+export function resolvePlayerLabel(
+  text: string,
+  knownLabels: readonly string[],
+): PlayerResolution {
+  const typed = createPlayer(text);
+  const players = Array.from(new Set(knownLabels), createPlayer);
+  const equalPlayer = findEqualPlayer(typed, players);
+  if (equalPlayer !== undefined) {
+    return { label: equalPlayer.label, isKnown: true, candidateLabels: [] };
+  }
+  return {
+    label: typed.name === '' ? formatPlayerLabel(typed) : text,
+    isKnown: false,
+    candidateLabels: players
+      .map(player => ({ ...player, score: scoreCandidate(typed, player) }))
+      .filter(({ score }) => score > 0)
+      .sort((first, second) => second.score - first.score)
+      .map(({ label }) => label),
+  };
+}
