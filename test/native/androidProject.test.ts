@@ -1,5 +1,6 @@
 import path from 'node:path';
 import appConfig from '../../app.json';
+import { version } from '../../package.json';
 import {
   findMissingPaths,
   findProjectPaths,
@@ -68,6 +69,12 @@ describe('references', () => {
     expect(paths).toContain('node_modules/@notifee/react-native/android/libs');
     expect(findMissingPaths(paths)).toEqual([]);
   });
+
+  test("app.notifee resolves only from the npm package's repository", () => {
+    expect(readProjectFile('android/build.gradle')).toMatch(
+      /allprojects {\s+repositories {\s+exclusiveContent {\s+forRepository {\s+maven {.*@notifee\/react-native\/android\/libs.*}\s+}\s+filter { includeGroup\("app\.notifee"\) }/,
+    );
+  });
 });
 
 describe('app settings', () => {
@@ -81,6 +88,10 @@ describe('app settings', () => {
     expect(readProjectFile(`${SOURCES}/MainActivity.kt`)).toContain(
       `getMainComponentName(): String = "${appConfig.name}"`,
     );
+  });
+
+  test("has package.json's version", () => {
+    expect(appBuildScript).toContain(`versionName "${version}"`);
   });
 
   test('is portrait only', () => {
@@ -125,6 +136,16 @@ describe('privacy', () => {
       'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.VIBRATE',
     ]);
+  });
+
+  test.each([
+    '@react-native-clipboard/clipboard',
+    '@sayem314/react-native-keep-awake',
+  ])('%s merges nothing into the manifest', packageName => {
+    const tagNames = readXmlElements(
+      `node_modules/${packageName}/android/src/main/AndroidManifest.xml`,
+    ).map(element => element.tagName);
+    expect(tagNames).toEqual(['manifest']);
   });
 
   test('removes INTERNET from a release', () => {

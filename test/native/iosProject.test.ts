@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import plist from 'plist';
-import xcode from 'xcode';
 import appConfig from '../../app.json';
+import { version } from '../../package.json';
 import {
   findMissingPaths,
   findProjectPaths,
@@ -10,17 +10,21 @@ import {
   readXmlElements,
   resolveProjectPath,
 } from './projectFiles';
+import {
+  getFilePath,
+  listBuildPhasePaths,
+  listObjects,
+  objectsById,
+  removeQuotes,
+  XCODE_PROJECT,
+} from './xcodeProject';
 
 const SOURCES = 'ios/Whistlemark';
 const ASSETS = `${SOURCES}/Images.xcassets`;
-const PROJECT = 'ios/Whistlemark.xcodeproj';
+const PRIVACY_MANIFEST = `${SOURCES}/PrivacyInfo.xcprivacy`;
 const ICON_FONTS =
   'node_modules/@react-native-vector-icons/material-design-icons/fonts';
 
-const { objects } = xcode
-  .project(resolveProjectPath(`${PROJECT}/project.pbxproj`))
-  .parseSync().hash.project;
-const objectsById = Object.assign({}, ...Object.values(objects));
 const [target] = listObjects('PBXNativeTarget');
 const info = readPlist(`${SOURCES}/Info.plist`);
 const appDelegate = readProjectFile(`${SOURCES}/AppDelegate.swift`);
@@ -29,22 +33,10 @@ function readPlist(filePath) {
   return plist.parse(readProjectFile(filePath));
 }
 
-function removeQuotes(value) {
-  return value.replaceAll('"', '');
-}
-
-function listObjects(isa) {
-  return Object.values(objectsById).filter(object => object.isa === isa);
-}
-
-function getFilePath(fileReference) {
-  return path.posix.join('ios', removeQuotes(fileReference.path));
-}
-
-function listBuildPhasePaths(isa) {
-  return listObjects(isa)[0].files.map(({ value }) =>
-    getFilePath(objectsById[objectsById[value].fileRef]),
-  );
+function getBuildSettings(configurationName) {
+  return objectsById[target.buildConfigurationList].buildConfigurations
+    .map(({ value }) => objectsById[value])
+    .find(({ name }) => name === configurationName).buildSettings;
 }
 
 describe('references', () => {
@@ -59,7 +51,7 @@ describe('references', () => {
   test.each(['project.pbxproj', 'xcshareddata/xcschemes/Whistlemark.xcscheme'])(
     'every object id in %s is defined',
     fileName => {
-      const ids = readProjectFile(`${PROJECT}/${fileName}`).match(
+      const ids = readProjectFile(`${XCODE_PROJECT}/${fileName}`).match(
         /\b[0-9A-F]{24}\b/g,
       );
       expect(ids.filter(id => !(id in objectsById))).toEqual([]);
@@ -114,17 +106,26 @@ describe('app settings', () => {
   test.each(['Debug', 'Release'])(
     '%s sets the id and the time-sensitive entitlement',
     configurationName => {
-      const { buildConfigurations } =
-        objectsById[target.buildConfigurationList];
-      const { buildSettings } = buildConfigurations
-        .map(({ value }) => objectsById[value])
-        .find(({ name }) => name === configurationName);
+      const buildSettings = getBuildSettings(configurationName);
       expect(removeQuotes(buildSettings.PRODUCT_BUNDLE_IDENTIFIER)).toBe(
         'com.whistlemark.app',
       );
       expect(readPlist(`ios/${buildSettings.INFOPLIST_FILE}`)).toEqual(info);
       expect(readPlist(`ios/${buildSettings.CODE_SIGN_ENTITLEMENTS}`)).toEqual({
         'com.apple.developer.usernotifications.time-sensitive': true,
+      });
+    },
+  );
+
+  test.each(['Debug', 'Release'])(
+    "%s has package.json's version and Android's build number",
+    configurationName => {
+      const [, versionCode] = readProjectFile('android/app/build.gradle').match(
+        /versionCode (\d+)/,
+      );
+      expect(getBuildSettings(configurationName)).toMatchObject({
+        MARKETING_VERSION: version,
+        CURRENT_PROJECT_VERSION: Number(versionCode),
       });
     },
   );
@@ -186,13 +187,26 @@ describe('privacy', () => {
   });
 
   test('bundles a privacy manifest with no tracking or collected data', () => {
-    const manifestPath = `${SOURCES}/PrivacyInfo.xcprivacy`;
     expect(listBuildPhasePaths('PBXResourcesBuildPhase')).toContain(
-      manifestPath,
+      PRIVACY_MANIFEST,
     );
-    expect(readPlist(manifestPath)).toMatchObject({
+    expect(readPlist(PRIVACY_MANIFEST)).toMatchObject({
       NSPrivacyCollectedDataTypes: [],
       NSPrivacyTracking: false,
+    });
+  });
+
+  test.each([
+    ['DiskSpace', 'E174.1'],
+    ['FileTimestamp', 'C617.1'],
+    ['SystemBootTime', '35F9.1'],
+    ['UserDefaults', 'CA92.1'],
+  ])('declares the %s APIs with reason %s', (category, reason) => {
+    expect(
+      readPlist(PRIVACY_MANIFEST).NSPrivacyAccessedAPITypes,
+    ).toContainEqual({
+      NSPrivacyAccessedAPIType: `NSPrivacyAccessedAPICategory${category}`,
+      NSPrivacyAccessedAPITypeReasons: [reason],
     });
   });
 });
