@@ -17,7 +17,8 @@ const SOURCE_PATTERNS = [
     message: 'Import another layer or feature through its path alias.',
   },
   {
-    regex: '/(createOpSqliteConnection|createNotifeeNotifier)$',
+    regex:
+      '/(createOpSqliteConnection|createNotifeeNotifier|createSystemClock|clock/NativeUptime|createKeepAwakeWakeLock)$|^@react-native-clipboard/',
     message: 'Only index.js imports the native adapters.',
   },
 ];

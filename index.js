@@ -1,4 +1,7 @@
+import Clipboard from '@react-native-clipboard/clipboard';
 import { AppRegistry, Vibration } from 'react-native';
+import { createSystemClock } from '@data/clock/createSystemClock';
+import { createKeepAwakeWakeLock } from '@data/createKeepAwakeWakeLock';
 import { createOpSqliteConnection } from '@data/db/createOpSqliteConnection';
 import {
   createNotifeeNotifier,
@@ -7,14 +10,16 @@ import {
 import { App } from '@ui/app/App';
 import { name as appName } from './app.json';
 
-const clock = { getNowMs: Date.now };
+const clock = createSystemClock();
 
 /** @type {import('@data/Services').Services} */
 const services = {
   sqlConnection: createOpSqliteConnection(),
+  clock,
   notifier: createNotifeeNotifier(clock),
   haptics: Vibration,
-  clock,
+  clipboard: Clipboard,
+  wakeLock: createKeepAwakeWakeLock(),
 };
 
 function PhoneRoot() {

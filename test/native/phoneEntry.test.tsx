@@ -9,6 +9,14 @@ jest.mock('@op-engineering/op-sqlite', () => ({ open: jest.fn() }));
 jest.mock('@notifee/react-native', () =>
   require('@notifee/react-native/jest-mock'),
 );
+jest.mock('@react-native-clipboard/clipboard', () =>
+  require('@react-native-clipboard/clipboard/jest/clipboard-mock'),
+);
+jest.mock('@sayem314/react-native-keep-awake', () => ({
+  activateKeepAwake: jest.fn(),
+  deactivateKeepAwake: jest.fn(),
+}));
+jest.mock('@data/clock/NativeUptime', () => ({ getUptimeMs: () => 60_000 }));
 
 test('index.js registers a root that creates the tables and shows Home', async () => {
   const sqlConnection = createNodeSqlConnection();

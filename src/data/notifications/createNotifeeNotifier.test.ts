@@ -32,7 +32,7 @@ function loadNotifier(platform, nativeState) {
   reactNative.Platform.OS = platform;
   reactNative.NativeModules.NotifeeApiModule = nativeModule;
   const { createNotifeeNotifier } = require('./createNotifeeNotifier');
-  const clock = { getNowMs: jest.fn(() => Date.now()) };
+  const clock = { getWallTimeMs: jest.fn(() => Date.now()) };
   const notifier = createNotifeeNotifier(clock);
   return { notifier, nativeModule, clock, linking: reactNative.Linking };
 }
@@ -75,7 +75,7 @@ describe.each(['ios', 'android'])('on %s', platform => {
 
   test('skips an alert that expires just before validation', async () => {
     const { notifier, nativeModule, clock } = loadNotifier(platform);
-    clock.getNowMs.mockReturnValueOnce(NOW_MS - 1);
+    clock.getWallTimeMs.mockReturnValueOnce(NOW_MS - 1);
     await notifier.scheduleAlert({ ...ALERT, firesAtMs: NOW_MS });
     expect(nativeModule.createTriggerNotification).not.toHaveBeenCalled();
   });

@@ -11,8 +11,8 @@ import notifee, {
   type TimestampTrigger,
 } from '@notifee/react-native';
 import { Linking, Platform } from 'react-native';
-import { SECOND_MS } from '@domain/match/clock';
-import type { Clock } from '../Services';
+import { SECOND_MS } from '@domain/duration';
+import type { Clock } from '../clock/Clock';
 import type {
   Notifier,
   PermissionName,
@@ -127,10 +127,13 @@ async function openPermissionSettings(
     : Linking.openSettings();
 }
 
-/** Returns the phone's notifier. `clock` must be the system clock. */
+/**
+ * Returns the phone's notifier. `clock` must be the system clock, because the
+ * operating system compares `firesAtMs` with its own wall time.
+ */
 export function createNotifeeNotifier(clock: Clock): Notifier {
   function isExpired(alert: ScheduledAlert): boolean {
-    return alert.firesAtMs <= clock.getNowMs();
+    return alert.firesAtMs <= clock.getWallTimeMs();
   }
 
   // Both platforms key a pending notification by id, so this also replaces.
