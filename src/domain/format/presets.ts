@@ -1,20 +1,20 @@
-import type { Format, FormatRules } from './types';
+import { rulesSchema } from './rulesSchema';
+import type { Format, FormatRules } from './rulesSchema';
 
 export const DEFAULT_SUB_LIMIT = 5;
 
-export const DEFAULT_RULES: FormatRules = {
+export const DEFAULT_RULES: FormatRules = rulesSchema.parse({
   halfLengthMin: 45,
-  clockStopsForStoppage: true,
   subLimit: DEFAULT_SUB_LIMIT,
   rollingSubs: false,
   tieBreak: 'none',
   etHalfMin: 15,
   goldenGoal: false,
-  extraTimeSubstitutionCount: 0,
-  shootoutKickCount: 5,
   sinBinEnabled: false,
   sinBinMin: 10,
-};
+});
+
+const UNLIMITED_ROLLING_SUBS = { subLimit: null, rollingSubs: true };
 
 function createPreset(
   playerCount: number,
@@ -31,8 +31,16 @@ function createPreset(
 
 export const PRESET_FORMATS = [
   createPreset(11, {}),
-  createPreset(7, { halfLengthMin: 25, subLimit: null, rollingSubs: true }),
-  createPreset(5, { halfLengthMin: 20, subLimit: null, rollingSubs: true }),
+  createPreset(7, {
+    halfLengthMin: 25,
+    breakMin: 10,
+    ...UNLIMITED_ROLLING_SUBS,
+  }),
+  createPreset(5, {
+    halfLengthMin: 20,
+    breakMin: 5,
+    ...UNLIMITED_ROLLING_SUBS,
+  }),
 ] as const;
 
 /** The starting point of a format that is played once and not saved. */

@@ -1,4 +1,4 @@
-import type { TieBreak } from './types';
+import type { TieBreak } from './rulesSchema';
 
 export function hasExtraTime(tieBreak: TieBreak): boolean {
   return tieBreak === 'extraTime' || tieBreak === 'extraTimeThenPens';

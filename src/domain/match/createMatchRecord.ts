@@ -1,0 +1,16 @@
+import type { MatchRecord, MatchSetup } from './types';
+
+export function createMatchRecord(
+  id: string,
+  setup: MatchSetup,
+  kickOffAtMs: number,
+): MatchRecord {
+  return {
+    id,
+    createdAt: new Date(kickOffAtMs).toISOString(),
+    shootoutFirstTeam: 'home',
+    events: [],
+    returnedEventIds: [],
+    ...setup,
+  };
+}

@@ -1,0 +1,127 @@
+import type { Team } from '@domain/team/teams';
+import { getAvailableActions } from '../rules/availableActions';
+import { getKickingTeam } from '../rules/shootout';
+import { isPositionAvailable } from '../timeline/positionChoices';
+import { getPositionAt, getPositionStartAt } from '../timeline/positions';
+import type { MatchState } from '../types';
+import { ACTION_UNAVAILABLE } from './MatchChange';
+import type { CommandResult } from './MatchChange';
+import { isTeamEvent } from './MatchEvent';
+import type { EventPosition, MatchEvent, TeamEventType } from './MatchEvent';
+import { createEventBase, putEvent } from './recordEdits';
+import type { EventBase } from './recordEdits';
+
+interface TeamEventInput {
+  type: TeamEventType;
+  team: Team;
+}
+
+type EventInput =
+  | TeamEventInput
+  | { type: 'stoppageStart' }
+  | { type: 'stoppageEnd' | 'periodStart' | 'periodEnd' }
+  | { type: 'clockCorrection'; correctionMs: number }
+  | { type: 'matchTermination'; isAbandoned: boolean }
+  | { type: 'penalty'; scored: boolean };
+
+function createEvent(
+  state: MatchState,
+  base: EventBase,
+  input: EventInput,
+): MatchEvent {
+  const { type } = input;
+  switch (type) {
+    case 'goal':
+      return { ...base, type, team: input.team, player: null, goalType: null };
+    case 'yellow':
+    case 'red':
+    case 'sinBin':
+      return { ...base, type, team: input.team, player: null, note: null };
+    case 'subOut':
+      return { ...base, type, team: input.team, player: null, playerIn: null };
+    case 'corner':
+      return { ...base, type, team: input.team };
+    case 'penalty':
+      return {
+        ...base,
+        type,
+        team: getKickingTeam(state),
+        scored: input.scored,
+      };
+    case 'stoppageStart':
+      return { ...base, type, team: null, note: null };
+    case 'clockCorrection':
+      return { ...base, type, correctionMs: input.correctionMs };
+    case 'matchTermination':
+      return { ...base, type, isAbandoned: input.isAbandoned };
+    default:
+      return { ...base, type };
+  }
+}
+
+/** Returns the event that a tap at `at` creates. */
+export function createEventAt(
+  state: MatchState,
+  input: EventInput,
+  at: number,
+): MatchEvent {
+  const { nextPeriod } = state;
+  const position =
+    input.type === 'periodStart' && nextPeriod
+      ? {
+          ...nextPeriod,
+          matchMinute: nextPeriod.offsetMin + 1,
+          isInBreak: false,
+        }
+      : getPositionAt(state, { type: input.type, at });
+  return createEvent(state, createEventBase(state.record, at, position), input);
+}
+
+/** Records an event as it happens. `at` is the time of the user's tap. */
+export function saveEvent(
+  state: MatchState,
+  input: Exclude<EventInput, { type: 'clockCorrection' }> & { at: number },
+): CommandResult {
+  const available = getAvailableActions(state);
+  if (
+    !(input.type === 'subOut'
+      ? available.subOut[input.team]
+      : available[input.type])
+  ) {
+    return ACTION_UNAVAILABLE;
+  }
+  // Stoppage still works while the confirm of a period's end is open.
+  const at =
+    input.type === 'periodEnd'
+      ? state.record.events.reduce(
+          (latestAt, other) =>
+            isTeamEvent(other) ? latestAt : Math.max(latestAt, other.at),
+          input.at,
+        )
+      : input.at;
+  const event = createEventAt(state, input, at);
+  return { kind: 'saved', event, record: putEvent(state.record, event) };
+}
+
+/** Records a missed event at a position that the user gives. */
+export function addEvent(
+  state: MatchState,
+  input: TeamEventInput & { position: EventPosition },
+  nowMs: number,
+): CommandResult {
+  const { record } = state;
+  const { type, position } = input;
+  if (type === 'sinBin' && !record.formatSnapshot.sinBinEnabled) {
+    return ACTION_UNAVAILABLE;
+  }
+  if (!isPositionAvailable(state, type, position, nowMs)) {
+    return { reason: 'positionUnavailable' };
+  }
+  const at = getPositionStartAt(state, position, nowMs);
+  const event = createEvent(
+    state,
+    createEventBase(record, at, position, true),
+    input,
+  );
+  return { kind: 'added', event, record: putEvent(record, event) };
+}

@@ -1,0 +1,54 @@
+import type { MatchRecord } from '../types';
+import type { EventPosition, MatchEvent } from './MatchEvent';
+
+export type EventBase = EventPosition &
+  Pick<MatchEvent, 'id' | 'matchId' | 'seq' | 'at' | 'isMinuteManual'>;
+
+/** Returns the common fields of the next event of `record`. */
+export function createEventBase(
+  record: MatchRecord,
+  at: number,
+  { period, matchMinute, isInBreak }: EventPosition,
+  isMinuteManual = false,
+): EventBase {
+  const seq = (record.events.at(-1)?.seq ?? 0) + 1;
+  return {
+    period,
+    matchMinute,
+    isInBreak,
+    id: `${record.id}:${seq}`,
+    matchId: record.id,
+    seq,
+    at,
+    isMinuteManual,
+  };
+}
+
+export function findEvent(
+  record: MatchRecord,
+  eventId: string,
+): MatchEvent | undefined {
+  return record.events.find(event => event.id === eventId);
+}
+
+/** Returns `record` with `event` appended, or in place of its earlier version. */
+export function putEvent(record: MatchRecord, event: MatchEvent): MatchRecord {
+  const isNew = event.seq > (record.events.at(-1)?.seq ?? 0);
+  return {
+    ...record,
+    events: isNew
+      ? record.events.concat(event)
+      : record.events.map(other => (other.id === event.id ? event : other)),
+  };
+}
+
+export function removeEvent(
+  record: MatchRecord,
+  { id }: MatchEvent,
+): MatchRecord {
+  return {
+    ...record,
+    events: record.events.filter(event => event.id !== id),
+    returnedEventIds: record.returnedEventIds.filter(eventId => eventId !== id),
+  };
+}
