@@ -1,21 +1,22 @@
 import { createMatchStore } from '@data/store/createMatchStore';
-import type { WriteResult } from '@data/store/types';
+import type { StoreCommand } from '@data/store/matchActions';
+import type { StartMatchCommand } from '@data/store/setupActions';
+import type { OwnedWriteOptions, WriteResult } from '@data/store/types';
+import { MINUTE_MS, SECOND_MS } from '@domain/duration';
 import { UNSAVED_FORMAT } from '@domain/format/presets';
-import type { FormatRules } from '@domain/format/types';
+import type { FormatRules } from '@domain/format/rulesSchema';
+import type { TeamEventType } from '@domain/match/events/MatchEvent';
+import { getClockText } from '@domain/match/timeline/clockDisplay';
+import { listMinutePositions } from '@domain/match/timeline/positionChoices';
 import {
-  formatClock,
-  getElapsedMs,
   getMinuteLabel,
-  MINUTE_MS,
-  SECOND_MS,
-} from '@domain/match/clock';
-import type {
-  MatchSetup,
-  Team,
-  TeamEventType,
-  TimingEventType,
-} from '@domain/match/types';
+  getPeriodLabel,
+} from '@domain/match/timeline/positionLabels';
+import type { MatchSetup } from '@domain/match/types';
+import type { Team } from '@domain/team/teams';
 import { createTestServices } from './createTestServices';
+
+type Players = [player?: string | null, playerIn?: string | null];
 
 export function createMatchSetup(
   rules: Partial<FormatRules> = {},
@@ -24,17 +25,40 @@ export function createMatchSetup(
   return {
     homeName: 'Riverside',
     awayName: 'Rovers',
+    kitColors: { home: 'green', away: 'blue' },
     formatSnapshot: { ...UNSAVED_FORMAT, ...rules },
     rosters: { home: [], away: [] },
     ...overrides,
   };
 }
 
+/** Runs a write as a form that stays open does, so that Retry repeats it. */
+export function submitOwnedWrite(
+  executeWrite: (options: OwnedWriteOptions) => WriteResult,
+): WriteResult {
+  const resubmit = (): WriteResult => executeWrite({ resubmit });
+  return resubmit();
+}
+
 export type MatchDriver = ReturnType<typeof createMatchDriver>;
 
-/** Wraps the store's actions so that a caller omits timestamps and `seq`. */
+/** Wraps the store's actions so that a caller omits timestamps and ids. */
 export function createMatchDriver(services = createTestServices()) {
-  const { clock } = services;
+  /** Names the players of the event just written, as the sheet does. */
+  function setPlayers(eventResult: WriteResult, players: Players): WriteResult {
+    return (['player', 'playerIn'] as const).reduce((result, field, index) => {
+      const text = players[index];
+      return result === 'committed' && text
+        ? driver.dispatchCommand({
+            name: 'setEventPlayer',
+            eventId: driver.getLastEvent().id,
+            field,
+            text,
+          })
+        : result;
+    }, eventResult);
+  }
+
   const driver = {
     services,
     store: createMatchStore(services),
@@ -50,57 +74,99 @@ export function createMatchDriver(services = createTestServices()) {
       }
       return match;
     },
-    getClockText: () =>
-      formatClock(getElapsedMs(driver.getMatch(), clock.getNowMs())),
+    /** Returns the event with the highest `seq`. */
+    getLastEvent: () => driver.getMatch().record.events.at(-1)!,
+    getNowMs: () => driver.store.getNowMs(),
+    getClockText: () => getClockText(driver.getMatch(), driver.getNowMs()),
+    /** In `seq` order, as is `listMinuteLabels`. */
     listEventTypes: () =>
       driver.getMatch().record.events.map(({ type }) => type),
     listMinuteLabels() {
-      const { events, formatSnapshot } = driver.getMatch().record;
-      return events.map(
-        event => getMinuteLabel(formatSnapshot, event) ?? event.period,
+      const match = driver.getMatch();
+      return match.record.events.map(
+        event => getMinuteLabel(match, event) ?? getPeriodLabel(match, event),
       );
     },
     advanceClock(minutes: number, seconds = 0) {
-      clock.advanceTime(minutes * MINUTE_MS + seconds * SECOND_MS);
+      services.clock.advanceTime(minutes * MINUTE_MS + seconds * SECOND_MS);
     },
     startMatch: (
       rules?: Partial<FormatRules>,
-      overrides?: Partial<MatchSetup>,
+      overrides?: Partial<StartMatchCommand>,
     ): WriteResult =>
-      driver.store.actions.startMatch(createMatchSetup(rules, overrides)),
+      submitOwnedWrite(options =>
+        driver.store.actions.startMatch(
+          createMatchSetup(rules, overrides),
+          options,
+        ),
+      ),
+    dispatchCommand: (command: StoreCommand): WriteResult =>
+      driver.store.actions.dispatchCommand(command),
 
-    /** Saves an event and then names its players, as the sheet does. */
-    saveTeamEvent(
+    saveTeamEvent: (
       type: TeamEventType,
       team: Team,
-      player?: string | null,
-      playerIn?: string | null,
+      ...players: Players
+    ): WriteResult =>
+      setPlayers(
+        driver.dispatchCommand({
+          name: 'saveEvent',
+          type,
+          team,
+          at: driver.getNowMs(),
+        }),
+        players,
+      ),
+    /** Adds a missed event. Of two readings of `matchMinute`, it takes the later. */
+    addTeamEvent(
+      type: TeamEventType,
+      team: Team,
+      matchMinute: number,
+      ...players: Players
     ): WriteResult {
-      const { saveEvent, namePlayer } = driver.store.actions;
-      let result = saveEvent({ type, team, at: clock.getNowMs() });
-      const seq = driver.getMatch().record.events.length;
-      if (result === 'committed' && player) {
-        result = namePlayer({ seq, field: 'player', name: player });
-      }
-      if (result === 'committed' && playerIn) {
-        result = namePlayer({ seq, field: 'playerIn', name: playerIn });
-      }
-      return result;
+      const position = listMinutePositions(
+        driver.getMatch(),
+        matchMinute,
+        driver.getNowMs(),
+      ).at(-1);
+      return position
+        ? setPlayers(
+            driver.dispatchCommand({ name: 'addEvent', type, team, position }),
+            players,
+          )
+        : { reason: 'positionUnavailable' };
     },
-    saveTimingEvent: (type: TimingEventType): WriteResult =>
-      driver.store.actions.saveEvent({ type, at: clock.getNowMs() }),
+    saveTimingEvent: (
+      type: 'stoppageStart' | 'stoppageEnd' | 'periodStart' | 'periodEnd',
+    ): WriteResult =>
+      driver.dispatchCommand({
+        name: 'saveEvent',
+        type,
+        at: driver.getNowMs(),
+      }),
+    terminateMatch: (isAbandoned = false): WriteResult =>
+      driver.dispatchCommand({
+        name: 'saveEvent',
+        type: 'matchTermination',
+        isAbandoned,
+        at: driver.getNowMs(),
+      }),
     correctClock: (minutes: number): WriteResult =>
-      driver.store.actions.saveEvent({
-        type: 'clockCorrection',
+      driver.dispatchCommand({
+        name: 'correctClock',
         correctionMs: minutes * MINUTE_MS,
-        at: clock.getNowMs(),
       }),
     saveKick: (scored: boolean): WriteResult =>
-      driver.store.actions.saveEvent({
+      driver.dispatchCommand({
+        name: 'saveEvent',
         type: 'penalty',
         scored,
-        at: clock.getNowMs(),
+        at: driver.getNowMs(),
       }),
+    undoLastEvent: (): WriteResult =>
+      driver.dispatchCommand({ name: 'undoLastEvent' }),
+    restorePreviousRecord: (): WriteResult =>
+      driver.dispatchCommand({ name: 'restorePreviousRecord' }),
 
     /** Ends `periodCount` periods, starting each one that is not yet running. */
     endPeriods(periodCount: number) {

@@ -1,11 +1,7 @@
 import type { SqlConnection, SqlValue } from './SqlConnection';
 
 export interface Table<Row> {
-  upsertRow(connection: SqlConnection, row: Row): void;
-  /**
-   * Writes the difference between two versions of a list whose rows are only
-   * appended, removed from the end, or changed at their index.
-   */
+  /** Writes the difference between two lists of rows, matched by primary key. */
   syncRows(
     connection: SqlConnection,
     previousRows: readonly Row[],
@@ -13,54 +9,91 @@ export interface Table<Row> {
   ): void;
 }
 
-/** Encodes a boolean as 0 or 1, and an object or array as JSON. */
-function encodeValue(value: unknown): SqlValue {
+/** Encodes a boolean as 0 or 1, an object as JSON, and undefined as NULL. */
+function encodeValue(value: unknown = null): SqlValue {
   if (value === null || typeof value === 'string') {
     return value;
   }
   return typeof value === 'object' ? JSON.stringify(value) : Number(value);
 }
 
+/** Returns both lists without the objects that they start and end with. */
+function trimSharedRows<Row>(
+  first: readonly Row[],
+  second: readonly Row[],
+): [Row[], Row[]] {
+  let start = 0;
+  let firstEnd = first.length;
+  let secondEnd = second.length;
+  while (start < firstEnd && first[start] === second[start]) {
+    start += 1;
+  }
+  while (
+    Math.min(firstEnd, secondEnd) > start &&
+    first[firstEnd - 1] === second[secondEnd - 1]
+  ) {
+    firstEnd -= 1;
+    secondEnd -= 1;
+  }
+  return [first.slice(start, firstEnd), second.slice(start, secondEnd)];
+}
+
+/** A field of any member of the union `Row`. */
+type Column<Row> = Row extends unknown ? keyof Row & string : never;
+
 /** Builds the write statements of a table whose columns are fields of `Row`. */
-export function defineTable<Row>(
+export function defineTable<Row extends object>(
   name: string,
-  keyColumns: (keyof Row & string)[],
-  valueColumns: (keyof Row & string)[],
+  keyColumns: Column<Row>[],
+  valueColumns: Column<Row>[],
 ): Table<Row> {
   const columns = [...keyColumns, ...valueColumns];
-  // An upsert makes a retry safe after a COMMIT whose outcome is unknown.
-  const upsertSql = `INSERT INTO ${name} (${columns.join(', ')})
-    VALUES (${columns.map(() => '?').join(', ')})
-    ON CONFLICT (${keyColumns.join(', ')}) DO UPDATE
-    SET ${valueColumns.map(column => `${column} = excluded.${column}`).join(', ')}`;
-  const deleteSql = `DELETE FROM ${name}
-    WHERE ${keyColumns.map(column => `${column} = ?`).join(' AND ')}`;
+  const keyCondition = keyColumns.map(column => `${column} = ?`).join(' AND ');
+  const insertSql = `INSERT INTO ${name} (${columns.join(', ')})
+    VALUES (${columns.map(() => '?').join(', ')})`;
+  const deleteSql = `DELETE FROM ${name} WHERE ${keyCondition}`;
 
-  function upsertRow(connection: SqlConnection, row: Row): void {
-    connection.executeSql(
-      upsertSql,
-      columns.map(column => encodeValue(row[column])),
+  function encodeColumns(row: Row, selectedColumns: Column<Row>[]): SqlValue[] {
+    return selectedColumns.map(column => encodeValue(Reflect.get(row, column)));
+  }
+
+  function indexRows(rows: Row[]): Map<string, Row> {
+    return new Map(
+      rows.map(row => [encodeColumns(row, keyColumns).join(), row]),
     );
   }
 
+  // Naming only the changed columns spares SQLite rewriting their indexes.
+  function updateRow(connection: SqlConnection, previous: Row, row: Row): void {
+    const changedColumns = valueColumns.filter(
+      column => Reflect.get(row, column) !== Reflect.get(previous, column),
+    );
+    if (changedColumns.length > 0) {
+      connection.executeSql(
+        `UPDATE ${name} SET ${changedColumns.join(' = ?, ')} = ? WHERE ${keyCondition}`,
+        encodeColumns(row, [...changedColumns, ...keyColumns]),
+      );
+    }
+  }
+
   return {
-    upsertRow,
     syncRows(connection, previousRows, nextRows) {
-      nextRows.forEach((row, index) => {
-        const previous = previousRows[index];
-        if (
-          row !== previous &&
-          columns.some(column => row[column] !== previous?.[column])
-        ) {
-          upsertRow(connection, row);
+      const [previousPart, nextPart] = trimSharedRows(previousRows, nextRows);
+      const previousByKey = indexRows(previousPart);
+      const nextByKey = indexRows(nextPart);
+      previousByKey.forEach((row, key) => {
+        if (!nextByKey.has(key)) {
+          connection.executeSql(deleteSql, encodeColumns(row, keyColumns));
         }
       });
-      for (const row of previousRows.slice(nextRows.length)) {
-        connection.executeSql(
-          deleteSql,
-          keyColumns.map(column => encodeValue(row[column])),
-        );
-      }
+      nextByKey.forEach((row, key) => {
+        const previous = previousByKey.get(key);
+        if (previous) {
+          updateRow(connection, previous, row);
+        } else {
+          connection.executeSql(insertSql, encodeColumns(row, columns));
+        }
+      });
     },
   };
 }

@@ -1,48 +1,37 @@
-import type { Format } from '@domain/format/types';
+import { DEFAULT_RULES } from '@domain/format/presets';
+import { formatSchema, rulesSchema } from '@domain/format/rulesSchema';
+import type { Format } from '@domain/format/rulesSchema';
+import { decodeBooleans } from './decodeBooleans';
 import { defineTable } from './defineTable';
 import type { SqlConnection } from './SqlConnection';
 
-type FormatRow = {
-  [Column in keyof Format]: Format[Column] extends boolean
-    ? number
-    : Format[Column];
-};
+const RULE_COLUMNS = rulesSchema.keyof().options;
+const BOOLEAN_COLUMNS = [
+  'isPreset',
+  ...RULE_COLUMNS.filter(column => typeof DEFAULT_RULES[column] === 'boolean'),
+];
 
 const formatsTable = defineTable<Format>(
   'formats',
   ['id'],
-  [
-    'name',
-    'isPreset',
-    'halfLengthMin',
-    'clockStopsForStoppage',
-    'subLimit',
-    'rollingSubs',
-    'tieBreak',
-    'etHalfMin',
-    'goldenGoal',
-    'extraTimeSubstitutionCount',
-    'shootoutKickCount',
-    'sinBinEnabled',
-    'sinBinMin',
-  ],
+  ['name', 'isPreset', ...RULE_COLUMNS],
 );
 
-/** Returns the saved formats in creation order. Presets are not stored. */
+/** Returns the valid saved formats in creation order. Presets are not stored. */
 export function listFormats(connection: SqlConnection): Format[] {
   return connection
-    .executeSql<FormatRow>('SELECT * FROM formats ORDER BY rowid')
-    .map(row => ({
-      ...row,
-      isPreset: row.isPreset === 1,
-      clockStopsForStoppage: row.clockStopsForStoppage === 1,
-      rollingSubs: row.rollingSubs === 1,
-      goldenGoal: row.goldenGoal === 1,
-      sinBinEnabled: row.sinBinEnabled === 1,
-    }));
+    .executeSql('SELECT * FROM formats ORDER BY rowid')
+    .flatMap(
+      row =>
+        formatSchema.safeParse(decodeBooleans(row, BOOLEAN_COLUMNS)).data ?? [],
+    );
 }
 
-export const saveFormat = formatsTable.upsertRow;
+/** Inserts `format`, or updates the one with its id. */
+export function saveFormat(connection: SqlConnection, format: Format): void {
+  const stored = listFormats(connection).filter(({ id }) => id === format.id);
+  formatsTable.syncRows(connection, stored, [format]);
+}
 
 export function deleteFormat(connection: SqlConnection, id: string): void {
   connection.executeSql('DELETE FROM formats WHERE id = ?', [id]);

@@ -1,41 +1,56 @@
-import type { PerTeam, TeamNames } from '@domain/match/types';
-import type { SqlConnection } from './SqlConnection';
+import * as z from 'zod';
+import type { MatchResult } from '@domain/match/report/result';
+import { ENDINGS } from '@domain/match/rules/outcome';
+import type { MatchTeams } from '@domain/match/types';
+import { TEAMS } from '@domain/team/teams';
+import { kitColorSchema } from './loadMatch';
+import type { SqlConnection, SqlRow } from './SqlConnection';
 
-export interface MatchSummary extends TeamNames {
+export interface MatchSummary extends MatchTeams {
   id: string;
+  /** As stored, so it is not a valid date in a damaged row. */
   createdAt: string;
   formatName: string;
-  score: PerTeam<number>;
-  /** Null if no kick was taken. */
-  shootoutScore: PerTeam<number> | null;
+  /** Null if the row is damaged. */
+  result: MatchResult | null;
 }
 
 export type HistoryCursor = Pick<MatchSummary, 'createdAt' | 'id'>;
 
-interface SummaryRow extends Omit<MatchSummary, 'score' | 'shootoutScore'> {
-  totals: string;
+// Sorts after any `createdAt`, so the page after it starts at the newest match.
+const FIRST_PAGE_CURSOR: HistoryCursor = { createdAt: '\u{10FFFF}', id: '' };
+
+const scoreSchema = z.object({ home: z.int(), away: z.int() });
+const resultSchema: z.ZodType<MatchResult> = z.object({
+  score: scoreSchema,
+  shootoutScore: scoreSchema.nullable(),
+  winner: z.enum([...TEAMS, 'draw']).nullable(),
+  ending: z.enum(ENDINGS),
+  terminationLabel: z.string().nullable(),
+});
+
+function decodeSummary(row: SqlRow): MatchSummary {
+  const result = resultSchema.safeParse({
+    ...row,
+    score: { home: row.homeScore, away: row.awayScore },
+    shootoutScore:
+      row.homeShootoutScore === null
+        ? null
+        : { home: row.homeShootoutScore, away: row.awayShootoutScore },
+  });
+  return {
+    id: String(row.id),
+    createdAt: String(row.createdAt),
+    homeName: String(row.homeName),
+    awayName: String(row.awayName),
+    kitColors: {
+      home: kitColorSchema.safeParse(row.homeKitColor).data ?? 'white',
+      away: kitColorSchema.safeParse(row.awayKitColor).data ?? 'black',
+    },
+    formatName: String(row.formatName ?? ''),
+    result: result.data ?? null,
+  };
 }
-
-// Sorts after every ISO date, so the page after it starts at the newest match.
-const FIRST_PAGE_CURSOR: HistoryCursor = { createdAt: '~', id: '' };
-
-// Keyset pagination: the cost of a page does not depend on its offset.
-const LIST_MATCHES_SQL = `
-  SELECT id, createdAt, homeName, awayName,
-    formatSnapshot ->> 'name' AS formatName,
-    (SELECT json_object(
-        'score', json_object(
-          'home', count(*) FILTER (WHERE type = 'goal' AND team = 'home'),
-          'away', count(*) FILTER (WHERE type = 'goal' AND team = 'away')),
-        'shootoutScore', iif(count(scored) = 0, NULL, json_object(
-          'home', count(*) FILTER (WHERE scored AND team = 'home'),
-          'away', count(*) FILTER (WHERE scored AND team = 'away'))))
-      FROM events
-      WHERE matchId = matches.id AND type IN ('goal', 'penalty')) AS totals
-  FROM matches
-  WHERE status = 'finished' AND (createdAt, id) < (?, ?)
-  ORDER BY createdAt DESC, id DESC
-  LIMIT ?`;
 
 /** Returns up to `limit` finished matches older than `cursor`, newest first. */
 export function listMatches(
@@ -43,22 +58,15 @@ export function listMatches(
   limit: number,
   cursor: HistoryCursor = FIRST_PAGE_CURSOR,
 ): MatchSummary[] {
+  // Keyset pagination: the cost of a page does not depend on its offset.
   return connection
-    .executeSql<SummaryRow>(LIST_MATCHES_SQL, [
-      cursor.createdAt,
-      cursor.id,
-      limit,
-    ])
-    .map(({ totals, ...match }) => ({ ...match, ...JSON.parse(totals) }));
-}
-
-/** Returns the newest finished match's format id, or null if there is none. */
-export function getLastFinishedFormatId(
-  connection: SqlConnection,
-): string | null {
-  const [row] = connection.executeSql<{ formatId: string }>(
-    `SELECT formatSnapshot ->> 'id' AS formatId FROM matches
-      WHERE status = 'finished' ORDER BY createdAt DESC, id DESC LIMIT 1`,
-  );
-  return row?.formatId ?? null;
+    .executeSql(
+      `SELECT id, createdAt, homeName, awayName, homeKitColor, awayKitColor,
+          formatName, winner, ending, terminationLabel, homeScore, awayScore,
+          homeShootoutScore, awayShootoutScore
+        FROM matches WHERE status = 'finished' AND (createdAt, id) < (?, ?)
+        ORDER BY createdAt DESC, id DESC LIMIT ?`,
+      [cursor.createdAt, cursor.id, limit],
+    )
+    .map(decodeSummary);
 }

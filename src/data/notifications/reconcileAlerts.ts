@@ -1,6 +1,9 @@
-import { listOpenSinBins } from '@domain/match/sinBins';
-import { getTeamName } from '@domain/match/teams';
+import { formatTeamName } from '@domain/match/report/eventText';
+import { listOpenSinBins } from '@domain/match/rules/sinBins';
 import type { MatchState } from '@domain/match/types';
+import { isolateText } from '@domain/text';
+import { convertToWallTime } from '../clock/clockSample';
+import type { ClockSample } from '../clock/clockSample';
 import type { Notifier, AlertPermissions, ScheduledAlert } from './Notifier';
 
 export interface AlertStatus {
@@ -10,33 +13,40 @@ export interface AlertStatus {
   hasFailed: boolean;
 }
 
-/** Returns one alert for each open sin bin, expired or not. */
-export function listSinBinAlerts(match: MatchState | null): ScheduledAlert[] {
+/** Returns one alert, in wall time, for each open sin bin that is not paused. */
+export function listSinBinAlerts(
+  match: MatchState | null,
+  clockSample: ClockSample,
+): ScheduledAlert[] {
   if (!match) {
     return [];
   }
-  return listOpenSinBins(match).map(sinBin => {
-    const teamName = getTeamName(match.record, sinBin.team);
-    return {
-      id: sinBin.notificationId,
-      firesAtMs: sinBin.endsAt,
-      title: 'Sin bin over',
-      body: sinBin.player
-        ? `${sinBin.player} (${teamName}) may return`
-        : `The ${teamName} player may return`,
-    };
-  });
+  return listOpenSinBins(match).flatMap(
+    ({ notificationId, endsAt, team, player }) => {
+      const teamName = formatTeamName(match.record, team);
+      return endsAt === null
+        ? []
+        : {
+            id: notificationId,
+            firesAtMs: convertToWallTime(clockSample, endsAt),
+            title: 'Sin bin over',
+            body: player
+              ? `${isolateText(player)} (${teamName}) may return`
+              : `The ${teamName} player may return`,
+          };
+    },
+  );
 }
 
 /**
  * Makes the pending notifications equal the `alerts` that are due after
- * `nowMs`. An expired alert is neither scheduled nor cancelled, because the
+ * `wallTimeMs`. An expired alert is neither scheduled nor cancelled, because the
  * system may be delivering it. Never rejects.
  */
 export async function reconcileAlerts(
   notifier: Notifier,
   alerts: ScheduledAlert[],
-  nowMs: number,
+  wallTimeMs: number,
 ): Promise<AlertStatus> {
   const status: AlertStatus = { permissions: null, hasFailed: false };
 
@@ -61,7 +71,9 @@ export async function reconcileAlerts(
   if (status.permissions?.notifications) {
     // Pending ids are scheduled again too: Android still lists an alert whose
     // alarm a force-stop has cancelled.
-    for (const alert of alerts.filter(({ firesAtMs }) => firesAtMs > nowMs)) {
+    for (const alert of alerts.filter(
+      ({ firesAtMs }) => firesAtMs > wallTimeMs,
+    )) {
       await callNotifier(() => notifier.scheduleAlert(alert));
     }
   }

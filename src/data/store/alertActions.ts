@@ -12,7 +12,7 @@ export interface AlertActions {
   refreshAlerts(): Promise<void>;
 }
 
-/** Also subscribes to the store, so that alerts follow every match change. */
+/** Also subscribes to the store, so that alerts follow the match and the clock. */
 export function createAlertActions(context: ActionContext): AlertActions {
   const { notifier, clock, getState, setState } = context;
   let queue = Promise.resolve();
@@ -21,7 +21,8 @@ export function createAlertActions(context: ActionContext): AlertActions {
   let reconciledKey: string | null = null;
 
   async function runReconciliation(isForced: boolean): Promise<void> {
-    const alerts = listSinBinAlerts(getState().match);
+    const { match, clockSample } = getState();
+    const alerts = listSinBinAlerts(match, clockSample);
     const key = JSON.stringify(alerts);
     if (!isForced && key === reconciledKey) {
       return;
@@ -29,7 +30,7 @@ export function createAlertActions(context: ActionContext): AlertActions {
     const alertStatus = await reconcileAlerts(
       notifier,
       alerts,
-      clock.getNowMs(),
+      clock.getWallTimeMs(),
     );
     reconciledKey = alertStatus.hasFailed ? null : key;
     setState({ alertStatus });
@@ -52,7 +53,10 @@ export function createAlertActions(context: ActionContext): AlertActions {
   }
 
   context.subscribe((state, previous) => {
-    if (state.match !== previous.match) {
+    if (
+      state.match !== previous.match ||
+      state.clockSample !== previous.clockSample
+    ) {
       enqueueReconciliation(false);
     }
   });

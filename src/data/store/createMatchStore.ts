@@ -1,56 +1,86 @@
+import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
-import { deriveMatchState } from '@domain/match/deriveMatchState';
+import {
+  createClockSample,
+  getMonotonicMs,
+  resumeClockSample,
+} from '../clock/clockSample';
 import { listFormats } from '../db/formatRepository';
-import { getLastFinishedFormatId } from '../db/historyRepository';
-import { loadLiveMatch } from '../db/matchRepository';
+import { loadMatchIfValid } from '../db/loadMatch';
+import { findCurrentMatch } from '../db/matchRepository';
+import { loadPreference } from '../db/preferenceRepository';
 import { prepareDatabase } from '../db/prepareDatabase';
 import type { Services } from '../Services';
 import { createAlertActions } from './alertActions';
 import type { AlertActions } from './alertActions';
+import { createDeviceActions } from './deviceActions';
+import type { DeviceActions } from './deviceActions';
 import { createFormatActions } from './formatActions';
 import type { FormatActions } from './formatActions';
-import { createHistoryActions } from './historyActions';
+import { createHistoryActions, loadHistoryPage } from './historyActions';
 import type { HistoryActions } from './historyActions';
 import { createMatchActions } from './matchActions';
 import type { MatchActions } from './matchActions';
-import type { StoreState } from './types';
+import { createSetupActions } from './setupActions';
+import type { SetupActions } from './setupActions';
+import type { MonotonicClock, StoreState } from './types';
 import { createWriteActions } from './writes';
 import type { WriteActions } from './writes';
 
 export type StoreActions = MatchActions &
+  SetupActions &
   FormatActions &
   HistoryActions &
+  DeviceActions &
   WriteActions &
   AlertActions;
 
-export interface MatchStore extends StoreApi<StoreState> {
+export interface MatchStore extends StoreApi<StoreState>, MonotonicClock {
   actions: StoreActions;
 }
 
-/** Opens the database and loads the unfinished match. Throws if either fails. */
-export function createMatchStore(services: Services): MatchStore {
-  const { sqlConnection } = services;
-  prepareDatabase(sqlConnection);
-  const liveRecord = loadLiveMatch(sqlConnection);
-  const store = createStore<StoreState>(() => ({
-    match: liveRecord && deriveMatchState(liveRecord),
+function loadInitialState({ sqlConnection, clock }: Services): StoreState {
+  const current = findCurrentMatch(sqlConnection);
+  const match = current && loadMatchIfValid(sqlConnection, current.identity.id);
+  return {
+    match,
+    damagedMatch: current && !match ? current.identity : null,
+    lastChange: null,
+    restoreStack: [],
+    clockSample: current?.clockSample
+      ? resumeClockSample(
+          current.clockSample,
+          clock,
+          match?.orderedEvents.at(-1)?.at ?? 0,
+        )
+      : createClockSample(clock),
     savedFormats: listFormats(sqlConnection),
-    lastFinishedFormatId: getLastFinishedFormatId(sqlConnection),
-    history: { matches: [], hasNextPage: false },
+    keepsScreenOn:
+      loadPreference(sqlConnection, 'keepsScreenOn', z.boolean()) ?? false,
+    history: loadHistoryPage(sqlConnection),
     failedWrite: null,
     fatalError: null,
     alertStatus: { permissions: null, hasFailed: false },
-  }));
-  const context = { ...services, ...store };
-  return {
-    ...store,
-    actions: {
-      ...createMatchActions(context),
-      ...createFormatActions(context),
-      ...createHistoryActions(context),
-      ...createWriteActions(context),
-      ...createAlertActions(context),
-    },
   };
+}
+
+/** Opens the database and loads the current match. Throws if a read fails. */
+export function createMatchStore(services: Services): MatchStore {
+  prepareDatabase(services.sqlConnection);
+  const store = createStore<StoreState>(() => loadInitialState(services));
+  const getNowMs = (): number =>
+    getMonotonicMs(store.getState().clockSample, services.clock.getUptimeMs());
+  const context = { ...services, ...store, getNowMs };
+  const actions = {
+    ...createMatchActions(context),
+    ...createSetupActions(context),
+    ...createFormatActions(context),
+    ...createHistoryActions(context),
+    ...createDeviceActions(context),
+    ...createWriteActions(context),
+    ...createAlertActions(context),
+  };
+  actions.sampleClock();
+  return { ...store, getNowMs, actions };
 }

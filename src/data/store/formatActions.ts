@@ -1,33 +1,26 @@
-import type { FormatRules } from '@domain/format/types';
+import type { Format } from '@domain/format/rulesSchema';
+import { isolateText } from '@domain/text';
 import { deleteFormat, listFormats, saveFormat } from '../db/formatRepository';
-import { createId } from './createId';
-import type { CommitCallback, ActionContext, WriteResult } from './types';
+import type { ActionContext, OwnedWriteOptions, WriteResult } from './types';
 import { commitWrite } from './writes';
 
-export interface SaveFormatCommand {
-  /** The format to replace. Without it, a new format is created. */
-  id?: string;
-  name: string;
-  rules: FormatRules;
-}
-
 export interface FormatActions {
-  saveFormat(
-    command: SaveFormatCommand,
-    onCommit?: CommitCallback,
-  ): WriteResult;
-  deleteFormat(formatId: string, onCommit?: CommitCallback): WriteResult;
+  /** Creates `format`, or replaces the saved format that has its id. */
+  saveFormat(format: Format, options: OwnedWriteOptions): WriteResult;
+  deleteFormat(format: Format, options: OwnedWriteOptions): WriteResult;
 }
 
 export function createFormatActions(context: ActionContext): FormatActions {
-  const { sqlConnection, clock } = context;
+  const { sqlConnection } = context;
 
   function changeFormats(
+    description: string,
     applyChange: () => void,
-    onCommit?: CommitCallback,
+    options: OwnedWriteOptions,
   ): WriteResult {
     return commitWrite(context, {
-      onCommit,
+      ...options,
+      description,
       executeStatements() {
         applyChange();
         return { savedFormats: listFormats(sqlConnection) };
@@ -36,11 +29,17 @@ export function createFormatActions(context: ActionContext): FormatActions {
   }
 
   return {
-    saveFormat({ id = createId(clock.getNowMs()), name, rules }, onCommit) {
-      const format = { ...rules, id, name, isPreset: false };
-      return changeFormats(() => saveFormat(sqlConnection, format), onCommit);
-    },
-    deleteFormat: (formatId, onCommit) =>
-      changeFormats(() => deleteFormat(sqlConnection, formatId), onCommit),
+    saveFormat: (format, options) =>
+      changeFormats(
+        `Format “${isolateText(format.name)}”`,
+        () => saveFormat(sqlConnection, format),
+        options,
+      ),
+    deleteFormat: ({ id, name }, options) =>
+      changeFormats(
+        `Deleting “${isolateText(name)}”`,
+        () => deleteFormat(sqlConnection, id),
+        options,
+      ),
   };
 }

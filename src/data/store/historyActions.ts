@@ -1,9 +1,15 @@
-import { deriveMatchState } from '@domain/match/deriveMatchState';
 import type { MatchState } from '@domain/match/types';
-import { getLastFinishedFormatId, listMatches } from '../db/historyRepository';
+import { listMatches } from '../db/historyRepository';
 import type { MatchSummary } from '../db/historyRepository';
-import { deleteMatch, loadMatch } from '../db/matchRepository';
-import type { CommitCallback, ActionContext, WriteResult } from './types';
+import { loadMatchIfValid } from '../db/loadMatch';
+import { deleteMatch } from '../db/matchRepository';
+import type { SqlConnection } from '../db/SqlConnection';
+import type {
+  ActionContext,
+  OwnedWriteOptions,
+  StoreState,
+  WriteResult,
+} from './types';
 import { commitWrite } from './writes';
 
 export const HISTORY_PAGE_SIZE = 20;
@@ -11,9 +17,21 @@ export const HISTORY_PAGE_SIZE = 20;
 export interface HistoryActions {
   loadFirstHistoryPage(): void;
   loadNextHistoryPage(): void;
-  /** Reads a stored match without publishing it. Throws if the read fails. */
-  loadMatch(matchId: string): MatchState;
-  deleteMatch(matchId: string, onCommit?: CommitCallback): WriteResult;
+  /** Reads a stored match without publishing it. Null means it is damaged. */
+  loadMatch(matchId: string): MatchState | null;
+  deleteMatch(matchId: string, options: OwnedWriteOptions): WriteResult;
+}
+
+/** Returns `loadedMatches` followed by the next page. */
+export function loadHistoryPage(
+  connection: SqlConnection,
+  loadedMatches: MatchSummary[] = [],
+): StoreState['history'] {
+  const page = listMatches(connection, HISTORY_PAGE_SIZE, loadedMatches.at(-1));
+  return {
+    matches: loadedMatches.concat(page),
+    hasNextPage: page.length === HISTORY_PAGE_SIZE,
+  };
 }
 
 export function createHistoryActions(context: ActionContext): HistoryActions {
@@ -21,17 +39,7 @@ export function createHistoryActions(context: ActionContext): HistoryActions {
 
   function loadPageAfter(loadedMatches: MatchSummary[]): void {
     try {
-      const page = listMatches(
-        sqlConnection,
-        HISTORY_PAGE_SIZE,
-        loadedMatches.at(-1),
-      );
-      setState({
-        history: {
-          matches: loadedMatches.concat(page),
-          hasNextPage: page.length === HISTORY_PAGE_SIZE,
-        },
-      });
+      setState({ history: loadHistoryPage(sqlConnection, loadedMatches) });
     } catch (error) {
       setState({ fatalError: error });
     }
@@ -45,16 +53,22 @@ export function createHistoryActions(context: ActionContext): HistoryActions {
         loadPageAfter(matches);
       }
     },
-    loadMatch: matchId => deriveMatchState(loadMatch(sqlConnection, matchId)),
-    deleteMatch: (matchId, onCommit) =>
+    loadMatch: matchId => loadMatchIfValid(sqlConnection, matchId),
+    deleteMatch: (matchId, options) =>
       commitWrite(context, {
-        onCommit,
+        ...options,
+        description: 'Deleting the match',
         executeStatements() {
           deleteMatch(sqlConnection, matchId);
-          const { match, history } = getState();
+          const { match, damagedMatch, history } = getState();
+          const isCurrent = (match?.record ?? damagedMatch)?.id === matchId;
           return {
-            match: match?.record.id === matchId ? null : match,
-            lastFinishedFormatId: getLastFinishedFormatId(sqlConnection),
+            ...(isCurrent && {
+              match: null,
+              damagedMatch: null,
+              lastChange: null,
+              restoreStack: [],
+            }),
             history: {
               ...history,
               matches: history.matches.filter(({ id }) => id !== matchId),

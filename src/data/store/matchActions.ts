@@ -1,118 +1,92 @@
-import * as commands from '@domain/match/commands';
-import type { EventCommand } from '@domain/match/createEvent';
-import { deriveMatchState } from '@domain/match/deriveMatchState';
+import {
+  executeCommand,
+  reverseTransition,
+} from '@domain/match/events/executeCommand';
 import type {
-  ChangeResult,
-  MatchSetup,
-  MatchState,
-  Team,
-} from '@domain/match/types';
-import { listFormats, saveFormat } from '../db/formatRepository';
-import { getLastFinishedFormatId } from '../db/historyRepository';
-import { deleteMatch, saveMatchChanges } from '../db/matchRepository';
-import { createId } from './createId';
-import { selectLiveMatch } from './selectLiveMatch';
-import type { CommitCallback, ActionContext, WriteResult } from './types';
+  MatchCommand,
+  Transition,
+} from '@domain/match/events/executeCommand';
+import {
+  ACTION_UNAVAILABLE,
+  isRestorable,
+  isViolation,
+} from '@domain/match/events/MatchChange';
+import type { RuleViolation } from '@domain/match/events/MatchChange';
+import { describeAttempt } from '@domain/match/report/changeText';
+import { loadMatch } from '../db/loadMatch';
+import { saveMatchChanges } from '../db/saveMatchChanges';
+import type { ActionContext, WriteOptions, WriteResult } from './types';
 import { commitWrite } from './writes';
 
-export interface StartMatchCommand extends MatchSetup {
-  /** If not empty, the snapshot is also saved as a format of this name. */
-  newFormatName?: string;
-}
-
-type MatchAction<Command> = (
-  command: Command,
-  onCommit?: CommitCallback,
-) => WriteResult;
+export type StoreCommand = MatchCommand | { name: 'restorePreviousRecord' };
 
 export interface MatchActions {
-  /** Kicks off a new match and, in that transaction, deletes an unfinished one. */
-  startMatch: MatchAction<StartMatchCommand>;
-  saveEvent: MatchAction<EventCommand>;
-  namePlayer: MatchAction<commands.NamePlayerCommand>;
-  describeStoppage: MatchAction<commands.DescribeStoppageCommand>;
-  /** Marks the sin bin with the given event id as returned. */
-  returnPlayer: MatchAction<string>;
-  setShootoutFirstTeam: MatchAction<Team>;
-  undoLastEvent(onCommit?: CommitCallback): WriteResult;
+  /** Returns what `command` would do now, without storing it. */
+  previewCommand(command: StoreCommand): Transition | RuleViolation;
+  /** Runs `command` on the current match, commits it, and then publishes it. */
+  dispatchCommand(command: StoreCommand, options?: WriteOptions): WriteResult;
+}
+
+function getNextRestoreStack(
+  stack: Transition[],
+  transition: Transition,
+): Transition[] {
+  if (transition.change.kind === 'restored') {
+    return stack.slice(0, -1);
+  }
+  return isRestorable(transition.change) ? [...stack, transition] : [];
 }
 
 export function createMatchActions(context: ActionContext): MatchActions {
-  const { sqlConnection, clock, getState } = context;
+  const { sqlConnection, getState, getNowMs } = context;
+  // A COMMIT that throws may still have been applied.
+  let isStoredStateKnown = true;
 
-  function changeMatch(
-    applyChange: (state: MatchState) => ChangeResult,
-    onCommit?: CommitCallback,
+  function previewCommand(command: StoreCommand): Transition | RuleViolation {
+    const { match, restoreStack } = getState();
+    if (!match) {
+      return ACTION_UNAVAILABLE;
+    }
+    if (command.name !== 'restorePreviousRecord') {
+      return executeCommand(match, command, getNowMs());
+    }
+    const transition = restoreStack.at(-1);
+    return transition ? reverseTransition(transition) : ACTION_UNAVAILABLE;
+  }
+
+  function dispatchCommand(
+    command: StoreCommand,
+    options?: WriteOptions,
   ): WriteResult {
-    const previous = getState().match;
-    if (!previous) {
-      return 'actionUnavailable';
+    const transition = previewCommand(command);
+    if (isViolation(transition)) {
+      return transition;
     }
-    const result = applyChange(previous);
-    if (typeof result === 'string') {
-      return result;
-    }
-    const match = deriveMatchState(result);
+    const { previous, match, change } = transition;
     return commitWrite(context, {
-      onCommit,
+      description: describeAttempt(change),
+      resubmit: options?.resubmit,
       executeStatements() {
-        saveMatchChanges(sqlConnection, previous, match);
-        return match.winner === previous.winner
-          ? { match }
-          : {
-              match,
-              lastFinishedFormatId: getLastFinishedFormatId(sqlConnection),
-            };
+        const stored = isStoredStateKnown
+          ? previous
+          : loadMatch(sqlConnection, match.record.id);
+        isStoredStateKnown = false;
+        saveMatchChanges(sqlConnection, stored, match);
+        return {
+          match,
+          lastChange: change,
+          restoreStack: getNextRestoreStack(
+            getState().restoreStack,
+            transition,
+          ),
+        };
+      },
+      onCommit() {
+        isStoredStateKnown = true;
+        options?.onCommit?.();
       },
     });
   }
 
-  function bindCommand<Command>(
-    applyCommand: (state: MatchState, command: Command) => ChangeResult,
-  ): MatchAction<Command> {
-    return (command, onCommit) =>
-      changeMatch(state => applyCommand(state, command), onCommit);
-  }
-
-  return {
-    startMatch({ newFormatName, ...setup }, onCommit) {
-      const nowMs = clock.getNowMs();
-      const liveMatch = selectLiveMatch(getState());
-      const formatSnapshot = newFormatName
-        ? {
-            ...setup.formatSnapshot,
-            id: createId(nowMs),
-            name: newFormatName,
-            isPreset: false,
-          }
-        : setup.formatSnapshot;
-      const match = deriveMatchState(
-        commands.createMatchRecord(
-          createId(nowMs),
-          { ...setup, formatSnapshot },
-          nowMs,
-        ),
-      );
-      return commitWrite(context, {
-        onCommit,
-        executeStatements() {
-          if (liveMatch) {
-            deleteMatch(sqlConnection, liveMatch.record.id);
-          }
-          saveMatchChanges(sqlConnection, null, match);
-          if (!newFormatName) {
-            return { match };
-          }
-          saveFormat(sqlConnection, formatSnapshot);
-          return { match, savedFormats: listFormats(sqlConnection) };
-        },
-      });
-    },
-    saveEvent: bindCommand(commands.appendEvent),
-    namePlayer: bindCommand(commands.namePlayer),
-    describeStoppage: bindCommand(commands.describeStoppage),
-    returnPlayer: bindCommand(commands.returnPlayer),
-    setShootoutFirstTeam: bindCommand(commands.setShootoutFirstTeam),
-    undoLastEvent: onCommit => changeMatch(commands.removeLastEvent, onCommit),
-  };
+  return { previewCommand, dispatchCommand };
 }

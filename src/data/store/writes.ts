@@ -1,13 +1,19 @@
 import { isCorruptionError } from '../db/errors';
 import { runInTransaction } from '../db/runInTransaction';
+import { selectIsWriteLocked } from './selectors';
 import type { ActionContext, StoreState, Write, WriteResult } from './types';
 
 export interface WriteActions {
-  retryFailedWrite(): WriteResult;
+  retryFailedWrite(): void;
   dismissFailedWrite(): void;
 }
 
-function attemptWrite(context: ActionContext, write: Write): WriteResult {
+/** Commits `write` and then publishes its state. */
+export function commitWrite(context: ActionContext, write: Write): WriteResult {
+  const state = context.getState();
+  if (state.fatalError || selectIsWriteLocked(state)) {
+    return 'failed';
+  }
   let changes: Partial<StoreState>;
   try {
     changes = runInTransaction(context.sqlConnection, write.executeStatements);
@@ -24,27 +30,35 @@ function attemptWrite(context: ActionContext, write: Write): WriteResult {
   return 'committed';
 }
 
-/**
- * Commits `write` and then publishes its state. Refuses while another write
- * awaits Retry, because that one was computed from the current state.
- */
-export function commitWrite(context: ActionContext, write: Write): WriteResult {
-  const { failedWrite, fatalError } = context.getState();
-  return failedWrite || fatalError
-    ? 'actionUnavailable'
-    : attemptWrite(context, write);
+/** Runs one statement that the user did not ask for, and ignores a failure. */
+export function tryBackgroundWrite(
+  { getState }: ActionContext,
+  executeStatement: () => void,
+): void {
+  try {
+    if (!getState().fatalError) {
+      executeStatement();
+    }
+  } catch {
+    // The value stored before it stays valid.
+  }
 }
 
 export function createWriteActions(context: ActionContext): WriteActions {
+  function dismissFailedWrite(): void {
+    context.setState({ failedWrite: null });
+  }
+
   return {
+    dismissFailedWrite,
     retryFailedWrite() {
-      const { failedWrite, fatalError } = context.getState();
-      return failedWrite && !fatalError
-        ? attemptWrite(context, failedWrite)
-        : 'actionUnavailable';
-    },
-    dismissFailedWrite() {
-      context.setState({ failedWrite: null });
+      const { failedWrite } = context.getState();
+      dismissFailedWrite();
+      if (failedWrite?.resubmit) {
+        failedWrite.resubmit();
+      } else if (failedWrite) {
+        commitWrite(context, failedWrite);
+      }
     },
   };
 }
