@@ -34,7 +34,7 @@ export function createFakeNotifier(clock: FakeClock): FakeNotifier {
     failingMethods: new Set(),
     async scheduleAlert(alert) {
       recordCall('scheduleAlert', alert);
-      if (alert.firesAtMs > clock.getNowMs()) {
+      if (alert.firesAtMs > clock.getWallTimeMs()) {
         notifier.pendingAlerts.set(alert.id, alert);
       }
     },
@@ -61,7 +61,7 @@ export function createFakeNotifier(clock: FakeClock): FakeNotifier {
 
   clock.addListener(() => {
     for (const alert of notifier.pendingAlerts.values()) {
-      if (alert.firesAtMs <= clock.getNowMs()) {
+      if (alert.firesAtMs <= clock.getWallTimeMs()) {
         notifier.pendingAlerts.delete(alert.id);
         notifier.firedAlerts.push(alert);
       }
