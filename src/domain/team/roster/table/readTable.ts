@@ -1,0 +1,123 @@
+import type { RosterEntry } from '../entry';
+import { createEntry, parseEntry } from '../entry';
+import { createLabels } from '../labels';
+import type { RosterLine } from '../lines';
+import { getExcludedLines } from '../lines';
+import type { ParsedRoster } from '../types';
+import { getWordKeys, hasOnlyWordsIn, STAFF_WORDS } from '../vocabulary';
+import type { TableLayout } from './columns';
+import {
+  inferLayout,
+  isHeaderRow,
+  parseNumberCell,
+  readHeaderLayout,
+} from './columns';
+import type { TableRow } from './rows';
+import { parseRows } from './rows';
+
+// In order of how rarely they occur inside a cell. Two spaces delimit aligned
+// columns. Papa Parse's own detection samples ten rows, which can all be titles.
+const DELIMITERS = ['\t', '|', ';', ',', '  '];
+
+// Papa Parse copies the rest of the line at each malformed quote, which takes
+// quadratic time in the line length.
+const MAX_ROW_LENGTH = 5000;
+
+function joinNameCells(cells: readonly string[]): string {
+  const [givenName = '', surname = ''] = cells;
+  // Beside `First name` or `Surname`, a `Name` column can hold the full name.
+  if (surname.startsWith(`${givenName} `)) {
+    return surname;
+  }
+  if (givenName.endsWith(` ${surname}`)) {
+    return givenName;
+  }
+  const isSurnameFirst = /^[\u3040-\u9fff\uac00-\ud7af]/.test(surname);
+  return (
+    isSurnameFirst ? `${surname} ${givenName}` : `${givenName} ${surname}`
+  ).trim();
+}
+
+function readRow(
+  row: TableRow,
+  { headerIndex, nameIndices, numberIndex }: TableLayout,
+): RosterEntry | null {
+  const nameCells = nameIndices.map(index => row.cells[index] ?? '');
+  const text =
+    headerIndex === -1 ? nameCells.join(' ').trim() : joinNameCells(nameCells);
+  const shirtNumber = parseNumberCell(row.cells[numberIndex] ?? '');
+  const entry = parseEntry(text);
+  if (shirtNumber !== null) {
+    // The number column makes any number in the name cell part of the name.
+    const name = /^\d/.test(entry.suffix)
+      ? `${entry.name} ${entry.suffix}`
+      : entry.name;
+    return entry.kind === 'title' ? null : createEntry({ name, shirtNumber });
+  }
+  const isStaff = row.cells.some(cell =>
+    hasOnlyWordsIn(getWordKeys(cell), STAFF_WORDS),
+  );
+  return entry.kind !== 'player' ||
+    entry.name === '' ||
+    text.endsWith(':') ||
+    isStaff ||
+    isHeaderRow(row)
+    ? null
+    : entry;
+}
+
+function readRows(
+  rows: readonly TableRow[],
+  layout: TableLayout,
+): ParsedRoster {
+  const firstIndex = rows.findIndex(({ valueCount }) => valueCount > 1);
+  const isBlank = (index: number): boolean =>
+    (rows[index]?.valueCount ?? 0) === 0;
+  // A row with one value is a title or a player without a number. A title lacks
+  // delimiters or has a blank row beside it.
+  const isTitleRow = (
+    { cells, valueCount }: TableRow,
+    index: number,
+  ): boolean =>
+    valueCount === 1 &&
+    (index < firstIndex
+      ? cells.length !== 2 || isBlank(index + 1)
+      : cells.length === 1 && isBlank(index - 1) && !isBlank(index - 3));
+  const entries = rows.map((row, index) =>
+    index <= layout.headerIndex ||
+    row.valueCount === 0 ||
+    isTitleRow(row, index)
+      ? null
+      : readRow(row, layout),
+  );
+  return {
+    ...createLabels(entries.filter(entry => entry !== null)),
+    excludedLines: rows.flatMap(({ source }, index) =>
+      entries[index] === null ? getExcludedLines(source) : [],
+    ),
+  };
+}
+
+/** Reads `lines` as a table, or returns null if they are not one. */
+export function readTable(lines: readonly RosterLine[]): ParsedRoster | null {
+  if (
+    lines.some(
+      ({ text, verbatimLabel }) =>
+        verbatimLabel !== null || text.length > MAX_ROW_LENGTH,
+    )
+  ) {
+    return null;
+  }
+  const tables = DELIMITERS.filter(delimiter =>
+    lines.some(({ text }) => text.includes(delimiter)),
+  ).map(delimiter => parseRows(lines, delimiter));
+  for (const findLayout of [readHeaderLayout, inferLayout]) {
+    for (const rows of tables) {
+      const layout = findLayout(rows);
+      if (layout !== null) {
+        return readRows(rows, layout);
+      }
+    }
+  }
+  return null;
+}
