@@ -14,3 +14,29 @@ export function dumpTables(
     ]),
   );
 }
+
+/** As `dumpTables`, with only the rows that refer to the match `matchId`. */
+export function dumpMatchRows(
+  connection: SqlConnection,
+  matchId: string,
+): Record<string, SqlRow[]> {
+  return Object.fromEntries(
+    Object.entries(dumpTables(connection)).map(([name, rows]) => [
+      name,
+      rows.filter(row =>
+        String(row.matchId ?? row.eventId ?? row.id).startsWith(matchId),
+      ),
+    ]),
+  );
+}
+
+/** Returns `user_version`, the schema and every table. */
+export function dumpDatabase(connection: SqlConnection): object {
+  return {
+    ...connection.executeSql('PRAGMA user_version')[0],
+    schema: connection.executeSql(
+      'SELECT sql FROM sqlite_schema ORDER BY name',
+    ),
+    tables: dumpTables(connection),
+  };
+}

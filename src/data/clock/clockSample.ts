@@ -40,28 +40,30 @@ export function renewClockSample(
 }
 
 /**
- * Returns a current sample that continues a stored one. Uptime restarts at a
- * reboot, so if there may have been one, the wall time since `stored` counts
- * instead, and the result is no earlier than `lastEventAtMs`.
+ * Returns the time between two samples. Uptime restarts at a reboot, so if
+ * there may have been one, the wall time counts instead.
+ */
+function getIntervalMs(earlier: ClockSample, later: ClockSample): number {
+  const bootedAtMs = later.wallTimeMs - later.uptimeMs;
+  return later.uptimeMs < earlier.uptimeMs || bootedAtMs > earlier.wallTimeMs
+    ? Math.max(0, later.wallTimeMs - earlier.wallTimeMs)
+    : later.uptimeMs - earlier.uptimeMs;
+}
+
+/**
+ * Returns a current sample that continues `stored`, or the wall time if that
+ * is null. Its monotonic time is no earlier than `lastEventAtMs`.
  */
 export function resumeClockSample(
-  stored: ClockSample,
+  stored: ClockSample | null,
   clock: Clock,
   lastEventAtMs: number,
 ): ClockSample {
-  const sample = renewClockSample(stored, clock);
-  const bootedAtMs = sample.wallTimeMs - sample.uptimeMs;
-  if (sample.uptimeMs >= stored.uptimeMs && bootedAtMs <= stored.wallTimeMs) {
-    return sample;
-  }
-  const passedMs = Math.max(0, sample.wallTimeMs - stored.wallTimeMs);
-  return {
-    ...sample,
-    monotonicEpochMs: Math.max(
-      stored.monotonicEpochMs + passedMs,
-      lastEventAtMs,
-    ),
-  };
+  const sample = createClockSample(clock);
+  const resumedMs = stored
+    ? stored.monotonicEpochMs + getIntervalMs(stored, sample)
+    : sample.wallTimeMs;
+  return { ...sample, monotonicEpochMs: Math.max(resumedMs, lastEventAtMs) };
 }
 
 export function convertToWallTime(

@@ -29,7 +29,12 @@ export function listFormats(connection: SqlConnection): Format[] {
 
 /** Inserts `format`, or updates the one with its id. */
 export function saveFormat(connection: SqlConnection, format: Format): void {
-  const stored = listFormats(connection).filter(({ id }) => id === format.id);
+  const formats = listFormats(connection);
+  if (!formats.some(({ name }) => name === format.name)) {
+    // An invalid row is not listed, so the user could never free its name.
+    connection.executeSql('DELETE FROM formats WHERE name = ?', [format.name]);
+  }
+  const stored = formats.filter(({ id }) => id === format.id);
   formatsTable.syncRows(connection, stored, [format]);
 }
 

@@ -8,6 +8,13 @@ export interface MatchIdentity extends TeamNames {
   id: string;
 }
 
+// An unfinished match is current even if its `clockSample` has been lost.
+const CURRENT_MATCH_CONDITION = `rowid IN (
+  SELECT rowid FROM matches INDEXED BY matches_current
+    WHERE clockSample IS NOT NULL
+  UNION ALL SELECT rowid FROM matches INDEXED BY matches_unfinished
+    WHERE status <> 'finished')`;
+
 /**
  * Returns the match that kicked off last, unless it was deleted. It is the
  * only one that has a `clockSample`, and the only one that can be changed.
@@ -15,9 +22,9 @@ export interface MatchIdentity extends TeamNames {
 export function findCurrentMatch(
   connection: SqlConnection,
 ): { identity: MatchIdentity; clockSample: ClockSample | null } | null {
-  const [row] = connection.executeSql<MatchIdentity & { clockSample: string }>(
-    `SELECT id, homeName, awayName, clockSample
-      FROM matches INDEXED BY matches_current WHERE clockSample IS NOT NULL`,
+  const [row] = connection.executeSql<MatchIdentity & { clockSample: unknown }>(
+    `SELECT id, homeName, awayName, clockSample FROM matches
+      WHERE ${CURRENT_MATCH_CONDITION} ORDER BY status = 'finished'`,
   );
   if (!row) {
     return null;
@@ -35,8 +42,8 @@ export function findCurrentMatch(
  */
 export function archiveCurrentMatch(connection: SqlConnection): void {
   connection.executeSql(
-    `UPDATE matches INDEXED BY matches_current
-      SET clockSample = NULL, status = 'finished' WHERE clockSample IS NOT NULL`,
+    `UPDATE matches SET clockSample = NULL, status = 'finished'
+      WHERE ${CURRENT_MATCH_CONDITION}`,
   );
 }
 

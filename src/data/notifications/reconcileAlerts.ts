@@ -1,3 +1,4 @@
+import { SECOND_MS } from '@domain/duration';
 import { formatTeamName } from '@domain/match/report/eventText';
 import { listOpenSinBins } from '@domain/match/rules/sinBins';
 import type { MatchState } from '@domain/match/types';
@@ -5,6 +6,8 @@ import { isolateText } from '@domain/text';
 import { convertToWallTime } from '../clock/clockSample';
 import type { ClockSample } from '../clock/clockSample';
 import type { Notifier, AlertPermissions, ScheduledAlert } from './Notifier';
+
+const DELIVERY_TIMEOUT_MS = 5 * SECOND_MS;
 
 export interface AlertStatus {
   /** Null until the system has reported it. */
@@ -36,6 +39,24 @@ export function listSinBinAlerts(
           };
     },
   );
+}
+
+/**
+ * Returns `alerts` without the expired ones that the system cannot be
+ * delivering now. Such an alert can still be pending at a later time, if a
+ * correction or a change of the phone's time moved it into the past.
+ */
+export function omitObsoleteAlerts(
+  alerts: ScheduledAlert[],
+  previousAlerts: ScheduledAlert[],
+  wallTimeMs: number,
+): ScheduledAlert[] {
+  return alerts.filter(({ id, firesAtMs }) => {
+    const isPending = previousAlerts.some(
+      previous => previous.id === id && previous.firesAtMs > wallTimeMs,
+    );
+    return firesAtMs > wallTimeMs - (isPending ? 0 : DELIVERY_TIMEOUT_MS);
+  });
 }
 
 /**

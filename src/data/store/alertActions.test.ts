@@ -1,10 +1,16 @@
+import { isolateText } from '@domain/text';
 import { startTestMatch } from '@test/createMatchDriver';
 import { START_TIME_MS } from '@test/createFakeClock';
 import { dumpTables } from '@test/dumpTables';
 import { flushPromises } from '@test/flushPromises';
+import { deleteMatch, discardAndStartMatch } from '@test/ownedWrites';
 
-const SAM_ALERT = 'Sam (Riverside) may return';
-const KIM_ALERT = 'Kim (Rovers) may return';
+function formatAlertBody(player, teamName) {
+  return `${isolateText(player)} (${isolateText(teamName)}) may return`;
+}
+
+const SAM_ALERT = formatAlertBody('Sam', 'Riverside');
+const KIM_ALERT = formatAlertBody('Kim', 'Rovers');
 
 let driver;
 let notifier;
@@ -27,6 +33,11 @@ async function expectPendingAlerts(expectedBodies) {
 function saveSinBin(team = 'home', player = 'Sam') {
   expect(driver.saveTeamEvent('sinBin', team, player)).toBe('committed');
   return flushPromises();
+}
+
+function changeSinBin(command) {
+  const [{ eventId }] = driver.getMatch().sinBins;
+  expect(driver.dispatchCommand({ ...command, eventId })).toBe('committed');
 }
 
 function countCalls(methodName) {
@@ -55,9 +66,49 @@ test('an alert fires at endsAt under the stored notificationId', async () => {
 
 test('naming the player replaces the text of the alert', async () => {
   await saveSinBin('home', null);
-  await expectPendingAlerts(['The Riverside player may return']);
-  driver.store.actions.namePlayer({ seq: 1, field: 'player', name: 'Sam' });
+  await expectPendingAlerts([
+    `The ${isolateText('Riverside')} player may return`,
+  ]);
+  changeSinBin({ name: 'setEventPlayer', field: 'player', text: 'Sam' });
   await expectPendingAlerts([SAM_ALERT]);
+});
+
+test.each([
+  [6, 0],
+  [6, 1],
+  [2, 0],
+])(
+  'a sin bin moved to minute %i at 15:0%i has expired, so no alert fires',
+  async (matchMinute, seconds) => {
+    driver.advanceClock(15, seconds);
+    await saveSinBin();
+    changeSinBin({
+      name: 'setEventPosition',
+      position: { period: '1H', matchMinute, isInBreak: false },
+    });
+    await flushPromises();
+    driver.advanceClock(10);
+    expect(notifier.firedAlerts).toEqual([]);
+  },
+);
+
+test('a sin bin in playing time has no alert while it is paused', async () => {
+  discardAndStartMatch(driver, {
+    sinBinEnabled: true,
+    sinBinUsesPlayingTime: true,
+  });
+  driver.advanceClock(41);
+  await saveSinBin();
+  driver.advanceClock(5);
+  driver.endPeriods(1);
+  await expectPendingAlerts([]);
+  driver.advanceClock(15);
+  driver.saveTimingEvent('periodStart');
+  await flushPromises();
+  driver.advanceClock(45);
+  expect(notifier.firedAlerts).toMatchObject([
+    { firesAtMs: START_TIME_MS + 66 * 60_000 },
+  ]);
 });
 
 describe('permission', () => {
@@ -76,6 +127,17 @@ describe('permission', () => {
       await expectPendingAlerts(isGranted ? [SAM_ALERT, KIM_ALERT] : []);
     },
   );
+
+  test('is requested at a first sin bin that is paused', async () => {
+    discardAndStartMatch(driver, {
+      sinBinEnabled: true,
+      sinBinUsesPlayingTime: true,
+    });
+    driver.saveTimingEvent('stoppageStart');
+    await flushPromises();
+    await saveSinBin();
+    expect(countCalls('requestPermission')).toBe(1);
+  });
 
   test('granted in the system settings takes effect on return', async () => {
     notifier.grantsPermission = false;
@@ -135,16 +197,13 @@ describe('a notifier failure', () => {
 
 describe('the alert is cancelled', () => {
   test.each([
-    ['Undo', () => driver.store.actions.undoLastEvent()],
-    [
-      'an early return',
-      () =>
-        driver.store.actions.returnPlayer(driver.getMatch().sinBins[0].eventId),
-    ],
-    ['discarding the match', () => driver.startMatch()],
+    ['Undo', () => driver.undoLastEvent()],
+    ['an early return', () => changeSinBin({ name: 'markSinBinReturned' })],
+    ['Delete', () => changeSinBin({ name: 'deleteEvent' })],
+    ['discarding the match', () => discardAndStartMatch(driver)],
     [
       'deleting the match',
-      () => driver.store.actions.deleteMatch(driver.getMatch().record.id),
+      () => deleteMatch(driver, driver.getMatch().record.id),
     ],
   ])('by %s', async (_, cancelSinBin) => {
     await saveSinBin();
@@ -157,7 +216,7 @@ describe('the alert is cancelled', () => {
     ['a red card', () => driver.saveTeamEvent('red', 'home', 'Sam')],
     ['a second yellow', () => driver.saveTeamEvent('yellow', 'home', 'Sam')],
     ['the shootout', () => driver.endPeriods(4)],
-    ['finishing early', () => driver.saveTimingEvent('matchTermination')],
+    ['finishing early', () => driver.terminateMatch()],
     [
       'full time',
       () => {
@@ -180,7 +239,7 @@ describe('the alert is cancelled', () => {
     await expectPendingAlerts([]);
 
     driver.advanceClock(1);
-    driver.store.actions.undoLastEvent();
+    driver.undoLastEvent();
     await expectPendingAlerts([SAM_ALERT]);
     expect(notifier.pendingAlerts).toEqual(expectedAlerts);
   });
@@ -194,7 +253,7 @@ describe('the alert is cancelled', () => {
     notifier.scheduleAlert = alert =>
       schedulingBarrier.then(() => scheduleAlert(alert));
     await saveSinBin();
-    driver.store.actions.undoLastEvent();
+    driver.undoLastEvent();
     await flushPromises();
     resumeScheduling();
     await expectPendingAlerts([]);
@@ -216,11 +275,11 @@ describe('a relaunch', () => {
     expect(notifier.firedAlerts).toMatchObject([
       { body: SAM_ALERT, firesAtMs: START_TIME_MS + 600_000 },
       {
-        body: 'Alex (Riverside) may return',
+        body: formatAlertBody('Alex', 'Riverside'),
         firesAtMs: START_TIME_MS + 660_000,
       },
       {
-        body: 'Lee (Riverside) may return',
+        body: formatAlertBody('Lee', 'Riverside'),
         firesAtMs: START_TIME_MS + 720_000,
       },
     ]);

@@ -1,5 +1,8 @@
+import { listOpenSinBins } from '@domain/match/rules/sinBins';
+import type { ScheduledAlert } from '../notifications/Notifier';
 import {
   listSinBinAlerts,
+  omitObsoleteAlerts,
   reconcileAlerts,
 } from '../notifications/reconcileAlerts';
 import type { ActionContext } from './types';
@@ -17,26 +20,35 @@ export function createAlertActions(context: ActionContext): AlertActions {
   const { notifier, clock, getState, setState } = context;
   let queue = Promise.resolve();
   let hasRequestedPermission = false;
-  // Serialized alerts of the last run, or null if that run failed.
-  let reconciledKey: string | null = null;
+  // The alerts of the last run, or null if that run failed.
+  let reconciledAlerts: ScheduledAlert[] | null = null;
 
   async function runReconciliation(isForced: boolean): Promise<void> {
     const { match, clockSample } = getState();
-    const alerts = listSinBinAlerts(match, clockSample);
-    const key = JSON.stringify(alerts);
-    if (!isForced && key === reconciledKey) {
-      return;
-    }
-    const alertStatus = await reconcileAlerts(
-      notifier,
-      alerts,
-      clock.getWallTimeMs(),
+    const wallTimeMs = clock.getWallTimeMs();
+    const alerts = omitObsoleteAlerts(
+      listSinBinAlerts(match, clockSample),
+      reconciledAlerts ?? [],
+      wallTimeMs,
     );
-    reconciledKey = alertStatus.hasFailed ? null : key;
-    setState({ alertStatus });
+    if (
+      isForced ||
+      JSON.stringify(alerts) !== JSON.stringify(reconciledAlerts)
+    ) {
+      const alertStatus = await reconcileAlerts(notifier, alerts, wallTimeMs);
+      reconciledAlerts = alertStatus.hasFailed ? null : alerts;
+      setState({ alertStatus });
+    }
+  }
 
-    const isDenied = alertStatus.permissions?.notifications === false;
-    if (alerts.length > 0 && isDenied && !hasRequestedPermission) {
+  function requestPermissionOnce(): void {
+    const { match, alertStatus } = getState();
+    if (
+      !hasRequestedPermission &&
+      alertStatus.permissions?.notifications === false &&
+      match &&
+      listOpenSinBins(match).length > 0
+    ) {
       hasRequestedPermission = true;
       // Not awaited: an unanswered prompt must not block the queue.
       notifier.requestPermission().then(refreshAlerts, refreshAlerts);
@@ -44,7 +56,9 @@ export function createAlertActions(context: ActionContext): AlertActions {
   }
 
   function enqueueReconciliation(isForced: boolean): Promise<void> {
-    queue = queue.then(() => runReconciliation(isForced));
+    queue = queue
+      .then(() => runReconciliation(isForced))
+      .then(requestPermissionOnce);
     return queue;
   }
 

@@ -1,11 +1,8 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
-import {
-  createClockSample,
-  getMonotonicMs,
-  resumeClockSample,
-} from '../clock/clockSample';
+import type { MatchRecord } from '@domain/match/types';
+import { getMonotonicMs, resumeClockSample } from '../clock/clockSample';
 import { listFormats } from '../db/formatRepository';
 import { loadMatchIfValid } from '../db/loadMatch';
 import { findCurrentMatch } from '../db/matchRepository';
@@ -24,7 +21,7 @@ import { createMatchActions } from './matchActions';
 import type { MatchActions } from './matchActions';
 import { createSetupActions } from './setupActions';
 import type { SetupActions } from './setupActions';
-import type { MonotonicClock, StoreState } from './types';
+import type { ActionContext, MonotonicClock, StoreState } from './types';
 import { createWriteActions } from './writes';
 import type { WriteActions } from './writes';
 
@@ -40,6 +37,13 @@ export interface MatchStore extends StoreApi<StoreState>, MonotonicClock {
   actions: StoreActions;
 }
 
+function getLatestTimestamp({ createdAt, events }: MatchRecord): number {
+  return events.reduce(
+    (latestMs, { at }) => Math.max(latestMs, at),
+    Date.parse(createdAt),
+  );
+}
+
 function loadInitialState({ sqlConnection, clock }: Services): StoreState {
   const current = findCurrentMatch(sqlConnection);
   const match = current && loadMatchIfValid(sqlConnection, current.identity.id);
@@ -48,13 +52,11 @@ function loadInitialState({ sqlConnection, clock }: Services): StoreState {
     damagedMatch: current && !match ? current.identity : null,
     lastChange: null,
     restoreStack: [],
-    clockSample: current?.clockSample
-      ? resumeClockSample(
-          current.clockSample,
-          clock,
-          match?.orderedEvents.at(-1)?.at ?? 0,
-        )
-      : createClockSample(clock),
+    clockSample: resumeClockSample(
+      current?.clockSample ?? null,
+      clock,
+      match ? getLatestTimestamp(match.record) : 0,
+    ),
     savedFormats: listFormats(sqlConnection),
     keepsScreenOn:
       loadPreference(sqlConnection, 'keepsScreenOn', z.boolean()) ?? false,
@@ -71,7 +73,12 @@ export function createMatchStore(services: Services): MatchStore {
   const store = createStore<StoreState>(() => loadInitialState(services));
   const getNowMs = (): number =>
     getMonotonicMs(store.getState().clockSample, services.clock.getUptimeMs());
-  const context = { ...services, ...store, getNowMs };
+  const context: ActionContext = {
+    ...services,
+    ...store,
+    getNowMs,
+    storage: { isMatchInSync: false, pendingMatchId: null },
+  };
   const actions = {
     ...createMatchActions(context),
     ...createSetupActions(context),

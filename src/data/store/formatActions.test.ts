@@ -1,13 +1,28 @@
-import { DEFAULT_RULES, PRESET_FORMATS } from '@domain/format/presets';
+import { PRESET_FORMATS, UNSAVED_FORMAT } from '@domain/format/presets';
 import { createMatchDriver } from '@test/createMatchDriver';
+import { deleteFormat, saveFormat } from '@test/ownedWrites';
 
-const CUP_RULES = { ...DEFAULT_RULES, halfLengthMin: 30, tieBreak: 'pens' };
+const CUP = {
+  ...UNSAVED_FORMAT,
+  id: 'cup',
+  name: 'Cup',
+  periodCount: 4,
+  halfLengthMin: 30,
+  tieBreak: 'pens',
+};
+const ACADEMY = { ...UNSAVED_FORMAT, id: 'academy', name: 'Academy' };
+const EDITED_CUP = {
+  ...CUP,
+  name: 'Shield',
+  subLimit: null,
+  rollingSubs: true,
+};
 
 function saveTwoFormats() {
   const driver = createMatchDriver();
-  driver.store.actions.saveFormat({ name: 'Cup', rules: CUP_RULES });
-  driver.store.actions.saveFormat({ name: 'Academy', rules: DEFAULT_RULES });
-  return [driver, ...driver.store.getState().savedFormats];
+  saveFormat(driver, CUP);
+  saveFormat(driver, ACADEMY);
+  return driver;
 }
 
 function expectSavedFormats(driver, expectedFormats) {
@@ -17,68 +32,64 @@ function expectSavedFormats(driver, expectedFormats) {
 }
 
 test('formats are listed in creation order', () => {
-  const [driver] = saveTwoFormats();
-  expectSavedFormats(driver, [
-    { ...CUP_RULES, id: expect.any(String), name: 'Cup', isPreset: false },
-    {
-      ...DEFAULT_RULES,
-      id: expect.any(String),
-      name: 'Academy',
-      isPreset: false,
-    },
-  ]);
+  expectSavedFormats(saveTwoFormats(), [CUP, ACADEMY]);
 });
 
 test('editing a format keeps its id and index', () => {
-  const [driver, cup, academy] = saveTwoFormats();
-  const rules = { ...CUP_RULES, subLimit: null };
-  driver.store.actions.saveFormat({ id: cup.id, name: 'Shield', rules });
-  expectSavedFormats(driver, [
-    { ...cup, name: 'Shield', subLimit: null },
-    academy,
-  ]);
+  const driver = saveTwoFormats();
+  saveFormat(driver, EDITED_CUP);
+  expectSavedFormats(driver, [EDITED_CUP, ACADEMY]);
 });
 
 test('deleting a format keeps the others', () => {
-  const [driver, cup, academy] = saveTwoFormats();
-  driver.store.actions.deleteFormat(cup.id);
-  expectSavedFormats(driver, [academy]);
+  const driver = saveTwoFormats();
+  deleteFormat(driver, CUP);
+  expectSavedFormats(driver, [ACADEMY]);
 });
 
-test('a duplicate of a preset is a custom format with its own id', () => {
+test('a duplicate of a preset is a custom format', () => {
   const driver = createMatchDriver();
-  const [preset] = PRESET_FORMATS;
-  driver.store.actions.saveFormat({ name: 'Copy', rules: preset });
-  const [{ id }] = driver.store.getState().savedFormats;
-  expect(id).not.toBe(preset.id);
-  expectSavedFormats(driver, [
-    { ...preset, id, name: 'Copy', isPreset: false },
-  ]);
+  const duplicate = { ...PRESET_FORMATS[1], id: 'copy', name: 'Copy' };
+  saveFormat(driver, duplicate);
+  expectSavedFormats(driver, [{ ...duplicate, isPreset: false }]);
+});
+
+test('a malformed format is not listed and does not reserve its name', () => {
+  const driver = saveTwoFormats();
+  driver.services.sqlConnection.executeSql(
+    "UPDATE formats SET tieBreak = 'coinToss' WHERE id = 'cup'",
+  );
+  driver.relaunchStore();
+  expectSavedFormats(driver, [ACADEMY]);
+  saveFormat(driver, { ...CUP, id: 'new' });
+  expectSavedFormats(driver, [ACADEMY, { ...CUP, id: 'new' }]);
+});
+
+test('a valid format is never replaced by another of its name', () => {
+  const driver = saveTwoFormats();
+  expect(saveFormat(driver, { ...ACADEMY, name: 'Cup' })).toBe('failed');
+  expectSavedFormats(driver, [CUP, ACADEMY]);
 });
 
 test("a change in Setup goes only into the match's snapshot", () => {
-  const [driver, cup, academy] = saveTwoFormats();
-  const formatSnapshot = { ...cup, sinBinEnabled: true };
+  const driver = saveTwoFormats();
+  const formatSnapshot = { ...CUP, sinBinEnabled: true };
   driver.startMatch({}, { formatSnapshot });
-  expectSavedFormats(driver, [cup, academy]);
+  expectSavedFormats(driver, [CUP, ACADEMY]);
   expect(driver.getMatch().record.formatSnapshot).toEqual(formatSnapshot);
 });
 
 test.each([
-  [
-    'editing',
-    (actions, id) =>
-      actions.saveFormat({ id, name: 'Shield', rules: DEFAULT_RULES }),
-  ],
-  ['deleting', (actions, id) => actions.deleteFormat(id)],
+  ['editing', saveFormat],
+  ['deleting', deleteFormat],
 ])('%s a format changes no live or finished match', (_, changeFormat) => {
-  const [driver, cup] = saveTwoFormats();
-  driver.startMatch({}, { formatSnapshot: cup });
-  driver.saveTimingEvent('matchTermination');
+  const driver = saveTwoFormats();
+  driver.startMatch({}, { formatSnapshot: CUP });
+  driver.terminateMatch();
   const finishedId = driver.getMatch().record.id;
-  driver.startMatch({}, { formatSnapshot: cup });
+  driver.startMatch({}, { formatSnapshot: CUP });
 
-  expect(changeFormat(driver.store.actions, cup.id)).toBe('committed');
+  expect(changeFormat(driver, EDITED_CUP)).toBe('committed');
 
   driver.relaunchStore();
   const matches = [
@@ -86,7 +97,7 @@ test.each([
     driver.store.actions.loadMatch(finishedId),
   ];
   expect(matches.map(({ record }) => record.formatSnapshot)).toEqual([
-    cup,
-    cup,
+    CUP,
+    CUP,
   ]);
 });

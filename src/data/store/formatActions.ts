@@ -32,7 +32,7 @@ export function createFormatActions(context: ActionContext): FormatActions {
     saveFormat: (format, options) =>
       changeFormats(
         `Format “${isolateText(format.name)}”`,
-        () => saveFormat(sqlConnection, format),
+        () => saveFormat(sqlConnection, { ...format, isPreset: false }),
         options,
       ),
     deleteFormat: ({ id, name }, options) =>

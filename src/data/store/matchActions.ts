@@ -13,8 +13,10 @@ import {
 } from '@domain/match/events/MatchChange';
 import type { RuleViolation } from '@domain/match/events/MatchChange';
 import { describeAttempt } from '@domain/match/report/changeText';
-import { loadMatch } from '../db/loadMatch';
+import type { MatchState } from '@domain/match/types';
+import { deleteMatch, saveClockSample } from '../db/matchRepository';
 import { saveMatchChanges } from '../db/saveMatchChanges';
+import { loadHistoryPage } from './historyActions';
 import type { ActionContext, WriteOptions, WriteResult } from './types';
 import { commitWrite } from './writes';
 
@@ -38,9 +40,17 @@ function getNextRestoreStack(
 }
 
 export function createMatchActions(context: ActionContext): MatchActions {
-  const { sqlConnection, getState, getNowMs } = context;
-  // A COMMIT that throws may still have been applied.
-  let isStoredStateKnown = true;
+  const { sqlConnection, storage, getState, getNowMs } = context;
+
+  /** Stores `match` as the current one, whatever rows it has now. */
+  function rewriteMatch(match: MatchState): void {
+    if (storage.pendingMatchId !== null) {
+      deleteMatch(sqlConnection, storage.pendingMatchId);
+    }
+    deleteMatch(sqlConnection, match.record.id);
+    saveMatchChanges(sqlConnection, null, match);
+    saveClockSample(sqlConnection, match.record.id, getState().clockSample);
+  }
 
   function previewCommand(command: StoreCommand): Transition | RuleViolation {
     const { match, restoreStack } = getState();
@@ -67,12 +77,15 @@ export function createMatchActions(context: ActionContext): MatchActions {
       description: describeAttempt(change),
       resubmit: options?.resubmit,
       executeStatements() {
-        const stored = isStoredStateKnown
-          ? previous
-          : loadMatch(sqlConnection, match.record.id);
-        isStoredStateKnown = false;
-        saveMatchChanges(sqlConnection, stored, match);
+        if (storage.isMatchInSync) {
+          saveMatchChanges(sqlConnection, previous, match);
+        } else {
+          rewriteMatch(match);
+        }
+        const changesHistory =
+          previous.status === 'finished' || match.status === 'finished';
         return {
+          ...(changesHistory && { history: loadHistoryPage(sqlConnection) }),
           match,
           lastChange: change,
           restoreStack: getNextRestoreStack(
@@ -82,7 +95,7 @@ export function createMatchActions(context: ActionContext): MatchActions {
         };
       },
       onCommit() {
-        isStoredStateKnown = true;
+        storage.isMatchInSync = true;
         options?.onCommit?.();
       },
     });

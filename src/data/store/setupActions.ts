@@ -43,9 +43,7 @@ export interface SetupActions {
 }
 
 export function createSetupActions(context: ActionContext): SetupActions {
-  const { sqlConnection, clock, getState } = context;
-  // Kept across failed attempts, since a COMMIT that throws may have applied.
-  let pendingId: string | null = null;
+  const { sqlConnection, clock, storage, getState } = context;
 
   return {
     startMatch({ newFormatName, discardedMatchId, ...setup }, options) {
@@ -54,7 +52,7 @@ export function createSetupActions(context: ActionContext): SetupActions {
         return ACTION_UNAVAILABLE;
       }
       const clockSample = createClockSample(clock);
-      const id = (pendingId ??= createId(clockSample.wallTimeMs));
+      const id = (storage.pendingMatchId ??= createId(clockSample.wallTimeMs));
       const formatSnapshot = newFormatName
         ? { ...setup.formatSnapshot, id, name: newFormatName, isPreset: false }
         : setup.formatSnapshot;
@@ -91,7 +89,8 @@ export function createSetupActions(context: ActionContext): SetupActions {
           };
         },
         onCommit() {
-          pendingId = null;
+          storage.pendingMatchId = null;
+          storage.isMatchInSync = true;
           options.onCommit?.();
         },
       });

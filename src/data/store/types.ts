@@ -63,4 +63,18 @@ export interface MonotonicClock {
   getNowMs(): number;
 }
 
-export type ActionContext = Services & StoreApi<StoreState> & MonotonicClock;
+/** How the stored rows can differ from the published state. */
+interface StorageStatus {
+  /**
+   * False after a launch, since a derived row can be missing or outdated, and
+   * after a failed write, since a COMMIT that throws may have been applied.
+   */
+  isMatchInSync: boolean;
+  /** The id of a kick-off that failed, and that may have been applied. */
+  pendingMatchId: string | null;
+}
+
+export interface ActionContext
+  extends Services, StoreApi<StoreState>, MonotonicClock {
+  storage: StorageStatus;
+}

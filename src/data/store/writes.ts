@@ -18,6 +18,7 @@ export function commitWrite(context: ActionContext, write: Write): WriteResult {
   try {
     changes = runInTransaction(context.sqlConnection, write.executeStatements);
   } catch (error) {
+    context.storage.isMatchInSync = false;
     context.setState(
       isCorruptionError(error)
         ? { fatalError: error, failedWrite: null }

@@ -1,24 +1,24 @@
-import { readFileSync } from 'node:fs';
+import { MINUTE_MS } from '@domain/duration';
 import { createMatchDriver } from '@test/createMatchDriver';
 import { createTestServices } from '@test/createTestServices';
+import { loadFixture } from '@test/loadFixture';
 
 test('a database of schema version 1 opens whole', () => {
   const services = createTestServices();
-  readFileSync('test/fixtures/schemaVersion1.sql', 'utf8')
-    .split(/\r?\n/)
-    .filter(line => line.endsWith(';'))
-    .forEach(sql => services.sqlConnection.executeSql(sql));
+  loadFixture(services.sqlConnection, 'schemaVersion1');
 
+  services.clock.advanceTime(135 * MINUTE_MS);
   const driver = createMatchDriver(services);
-  driver.advanceClock(135);
-  driver.store.actions.loadFirstHistoryPage();
 
   expect(driver.getClockText()).toBe('14:00');
   expect(driver.store.getState()).toMatchObject({
     savedFormats: [{ name: 'County Cup', halfLengthMin: 30, tieBreak: 'pens' }],
     history: {
       matches: [
-        { formatName: 'County Cup', shootoutScore: { home: 0, away: 2 } },
+        {
+          formatName: 'County Cup',
+          result: { shootoutScore: { home: 0, away: 2 } },
+        },
       ],
     },
     match: {
