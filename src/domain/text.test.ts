@@ -16,6 +16,7 @@ test.each([
   ['a NUL', 'Sam\0Lee', 'Sam Lee'],
   ['direction marks', '\u2068Sam\u2069\u200b', 'Sam'],
   ['lone surrogates', 'Sa\udde4m🧤\ud83e', 'Sam🧤'],
+  ['excess marks', `a${'\u0301'.repeat(99)}b`, `a${'\u0301'.repeat(30)}b`],
   ['a joined emoji', '👩\u200d🦰', '👩\u200d🦰'],
   ['a Persian non-joiner', 'علی\u200cرضا', 'علی\u200cرضا'],
 ])('sanitizeText handles %s', (_, text, expectedText) => {

@@ -21,6 +21,13 @@ const BLANK_CHARACTER = /[\s\u2800\ufff9-\ufffc\u{1d159}]/u;
 // SQLite would return different text than was written. Group 1 is a whole pair.
 const SURROGATES = /([\ud800-\udbff][\udc00-\udfff])|[\ud800-\udfff]/g;
 
+// String.prototype.normalize takes quadratic time in a run of combining marks.
+// Group 1 is the 30 that Unicode's stream-safe text format allows.
+const EXCESS_MARKS = new RegExp(
+  `((?:${COMBINING_MARK.source}){30})(?:${COMBINING_MARK.source})+`,
+  `g${COMBINING_MARK.flags}`,
+);
+
 const NON_ASCII_CHARACTERS = /[\u0080-\u{10ffff}]/gu;
 
 // The blocks that Unicode reserves for right-to-left scripts.
@@ -33,6 +40,7 @@ export function sanitizeText(text: string): string {
     .replace(SURROGATES, '$1')
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(CONTROL_CHARACTERS, ' ')
+    .replace(EXCESS_MARKS, '$1')
     .trim();
 }
 

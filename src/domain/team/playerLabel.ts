@@ -8,7 +8,9 @@ export interface PlayerLabelParts {
   name: string;
 }
 
-/** RegExp source for `#`, `No.` and their equivalents, without regard to case. */
+/**
+ * RegExp source for `#`, `No.` and their equivalents, without regard to case.
+ */
 export const NUMBER_SIGN = '(?:[#＃№]|(?:n\\.?[º°]|no|nr|num|number)[.:]?) ?';
 const SHIRT_NUMBER = '(\\d{1,3})(?!\\d)';
 const COUNTER_WORD = '[番号號번]';

@@ -2,7 +2,13 @@ import { createWordSet, DETAIL_WORDS, hasOnlyWordsIn } from './vocabulary';
 
 /** `number` can also be a row index, whereas `shirtNumber` cannot. */
 export type ColumnType =
-  'name' | 'firstName' | 'lastName' | 'shirtNumber' | 'number' | 'detail';
+  | 'name'
+  | 'firstName'
+  | 'surnamePrefix'
+  | 'lastName'
+  | 'shirtNumber'
+  | 'number'
+  | 'detail';
 
 // These qualify a header without changing its type, as in `Player's full name`.
 const PLAYER_WORDS = createWordSet(`
@@ -11,16 +17,16 @@ const PLAYER_WORDS = createWordSet(`
   speler oyuncu игрок игрока اللاعب 選手 球员 队员 선수
 `);
 const QUALIFIERS = createWordSet(
-  's full completo complet volledige de del do da du di y e et الكامل',
+  's full preferred completo complet volledige de del do da du di y e et الكامل',
 );
 
-// Each key is a whole header without spaces, so `Parent name` and `Phone number`
-// have no type.
+// Each key is a whole header without spaces, so `Parent name` and `Phone
+// number` have no type.
 const HEADER_KEYS: readonly [ColumnType, ReadonlySet<string>][] = [
   [
     'name',
     createWordSet(`
-      name names fullname playername displayname nombre nombreapellidos
+      name names fullname displayname nombre nombreapellidos
       nombreapellido apellidosnombre nome nomecognome cognomenome nominativo
       spielername nom nomprénom prénomnom naam ad adı isim adsoyad adısoyadı
       имя фио фамилияимя الاسم اسم 名前 氏名 選手名 姓名 名字 이름 성명
@@ -33,6 +39,7 @@ const HEADER_KEYS: readonly [ColumnType, ReadonlySet<string>][] = [
       الاسمالأول 名
     `),
   ],
+  ['surnamePrefix', createWordSet('tussenvoegsel tussenvoegsels')],
   [
     'lastName',
     createWordSet(`
@@ -44,7 +51,7 @@ const HEADER_KEYS: readonly [ColumnType, ReadonlySet<string>][] = [
   [
     'shirtNumber',
     createWordSet(`
-      shirt shirtnumber shirtno jersey jerseynumber jerseyno squadnumber squadno
+      shirt shirtnumber shirtno jersey jerseynumber jerseyno jerseynum squadnumber squadno
       kitnumber kitno uniform uniformnumber dorsal camiseta númerocamiseta camisa
       camisola númerocamisa nocamisa trikot trikotnummer trikotnr rückennummer
       maillot numéromaillot nmaillot maglia numeromaglia nmaglia rugnummer rugnr
@@ -67,6 +74,7 @@ export function getColumnType(words: readonly string[]): ColumnType | null {
   }
   const key = words
     .filter(word => !PLAYER_WORDS.has(word) && !QUALIFIERS.has(word))
-    .join('');
+    .join('')
+    .replace(/^player/, '');
   return HEADER_KEYS.find(([, keys]) => keys.has(key))?.[0] ?? null;
 }

@@ -1,6 +1,7 @@
-import { hasLetter, isCombiningMark } from '@domain/text';
+import { hasLetter } from '@domain/text';
 import { NUMBER_SIGN } from '../playerLabel';
 import { getColumnType } from './columnType';
+import { removeDetailWord, trimName } from './trimName';
 import {
   AMBIGUOUS_MONTHS,
   AMBIGUOUS_ROLES,
@@ -44,8 +45,8 @@ const PART_BOUNDARY =
   /(\([^()]*\)|(?:^| )(?:[^ @]+@\S+|(?:https?:|www\.)\S+|[#+@*]?\d[^ (]*))| -+(?= )|-(?= )|[:=]/i;
 const NUMBER_PART = /^\(? ?(#?)(\d{1,3})[番号號번]?[ .)]*$/;
 const DATA_PART = /^[(#+@*]?\d|^\(.*\)$|\d{3}|\S@|^(?:https?:|www\.)/i;
+
 const YEAR = /\b(?:19|20)\d\d\b/;
-const ABBREVIATION = /(?:^|[ .])(?:[^ .]{1,2}|jnr|snr)$/i;
 
 export function createEntry(fields: Partial<RosterEntry>): RosterEntry {
   return {
@@ -70,10 +71,14 @@ export function hasPlayerName(entry: RosterEntry): boolean {
   return entry.kind === 'player' && entry.name !== '' && !isRole(entry.name);
 }
 
-/** Splits `text` into numbers, other data, and the runs of words between them. */
+/**
+ * Splits `text` into numbers, other data, and the runs of words between them.
+ */
 function splitParts(text: string): string[] {
   return text
     .replace(NOTES, ' ')
+    .replace(/\*\*/g, '')
+    .replace(/^[a-z]{2,3}(?=\d)/i, code => (isRole(code) ? `${code} ` : code))
     .replace(PICTOGRAPHS, ' : ')
     .replace(/\S+/g, token =>
       token.includes('@')
@@ -91,47 +96,29 @@ function splitParts(text: string): string[] {
     .filter(part => /\d/.test(part) || hasLetter(part));
 }
 
-/** Removes decoration around a name, but not punctuation that belongs to it. */
-function trimName(text: string): string {
-  const characters = Array.from(text);
-  const isWordCharacter = characters.map(
-    character => hasLetter(character) || /\d/.test(character),
-  );
-  const startIndex = isWordCharacter.indexOf(true);
-  let endIndex = isWordCharacter.lastIndexOf(true) + 1;
-  while (isCombiningMark(characters[endIndex] ?? '')) {
-    endIndex += 1;
-  }
-  const name = characters.slice(startIndex, endIndex).join('');
-  const before = characters[startIndex - 1] ?? '';
-  const after = characters[endIndex] ?? '';
-  const hasUnpairedQuote = name.split(/["“”]/).length % 2 === 0;
-  const isPartOfName = (character: string): boolean =>
-    /["“”]/.test(character)
-      ? hasUnpairedQuote
-      : /['’]/.test(character) && !/^['‘]['’]$/.test(before + after);
-  const hasFinalPunctuation =
-    isPartOfName(after) || (after === '.' && ABBREVIATION.test(name));
-  return (
-    (isPartOfName(before) ? before : '') +
-    name +
-    (hasFinalPunctuation ? after : '')
-  );
-}
-
-/** Removes the word that introduces the data after a name, as in `Sam age 11`. */
-function removeDetailWord(name: string): string {
-  const lastWord = name.slice(name.lastIndexOf(' ') + 1);
-  // `b.` is short for born, whereas `B.` is an initial.
-  return lastWord === 'b.' ||
-    hasOnlyWordsIn(getWordKeys(lastWord), DETAIL_WORDS)
-    ? trimName(name.slice(0, -lastWord.length))
-    : name;
-}
-
 function parseNumberPart(part: string | undefined): number | null {
   const digits = NUMBER_PART.exec(part ?? '')?.[2];
   return digits === undefined ? null : Number(digits);
+}
+
+function findNamePart(parts: readonly string[]): string | undefined {
+  const wordParts = parts.filter(part => !DATA_PART.test(part));
+  // Position codes of any language have the form of `GK 13 Sam Lee`.
+  const [code = '', number = ''] = parts;
+  const hasPositionCode =
+    /^(?:[A-Z]{1,3}|[a-z]{1,2})$/.test(code) && NUMBER_PART.test(number);
+  const namePart = wordParts
+    .slice(hasPositionCode ? 1 : 0)
+    .find(
+      part =>
+        !hasOnlyWordsIn(
+          getWordKeys(part),
+          ROLE_WORDS,
+          AMBIGUOUS_ROLES,
+          DETAIL_WORDS,
+        ),
+    );
+  return namePart ?? wordParts[0];
 }
 
 function getEntryKind(name: string, text: string): RosterEntry['kind'] {
@@ -148,31 +135,26 @@ function getEntryKind(name: string, text: string): RosterEntry['kind'] {
   ) {
     return 'attribute';
   }
-  // Headers of up to two letters (`Ad`, `No`) are also names.
+  // Headers and staff roles of two letters (`Ad`, `DT`) are also names.
+  const isLongWord = name.length > 2;
   const isHeader =
     !hasDigit &&
-    name.length > 2 &&
     (getColumnType(words) !== null ||
       words.every(word => getColumnType([word]) !== null));
-  return isHeader ||
-    isTitle(text.replace(/\([^()]*\)/g, ''), words) ||
-    hasWordIn(words, STAFF_WORDS)
+  return (isLongWord && (isHeader || hasWordIn(words, STAFF_WORDS))) ||
+    isTitle(text.replace(/\([^()]*\)/g, ''), words)
     ? 'title'
     : 'player';
 }
 
 /**
- * The name is the first run of words that is not a role. It ends at a number,
- * a dash, a pictograph or an address, so no age, date or contact detail is in it.
+ * The name is the first run of words that is not a role. It ends at a number, a
+ * dash, a pictograph or an address, so no age, date or contact detail is in it.
  */
 export function parseEntry(entryText: string): RosterEntry {
   const text = entryText.replace(/\[/g, '(').replace(/\]/g, ')').trim();
   const parts = splitParts(text);
-  const wordParts = parts.filter(part => !DATA_PART.test(part));
-  const namePart =
-    wordParts.length > 1
-      ? (wordParts.find(part => !isRole(part)) ?? wordParts[0])
-      : wordParts[0];
+  const namePart = findNamePart(parts);
   const nameIndex =
     namePart === undefined ? parts.length : parts.indexOf(namePart);
   const partsBefore = parts.slice(0, nameIndex);
@@ -203,7 +185,9 @@ export function parseEntry(entryText: string): RosterEntry {
     name !== fullName ||
     partsAfter.some(part => !DATA_PART.test(part) && !isRole(part));
   const trailingNumber =
-    dataAfter.length === 1 && !hasDetail ? parseNumberPart(dataAfter[0]) : null;
+    dataAfter[0]?.startsWith('(') || (dataAfter.length === 1 && !hasDetail)
+      ? parseNumberPart(dataAfter[0])
+      : null;
   const hasPositionCode = partsBefore.length > dataBefore.length;
   const note = text
     .match(NOTES)

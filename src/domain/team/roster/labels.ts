@@ -32,13 +32,18 @@ function removeRoles(
       wordIndex === 0
         ? entry.name.slice(affix.length)
         : entry.name.slice(0, -affix.length);
+    // The numbers of `1 GK Sam`, `2 RB Alex` are not list numbering.
+    const shirtNumber =
+      entry.shirtNumber ??
+      (hasRoleColumn && wordIndex === 0 ? entry.leadingNumber : null);
     return isRemoved && hasLetter(name)
-      ? { ...entry, name: name.trim() }
-      : entry;
+      ? { ...entry, name: name.trim(), shirtNumber }
+      : { ...entry, shirtNumber };
   });
 }
 
 function getLeadingNumbers(entries: readonly RosterEntry[]): number[] {
+  // The 1 of `#1 Sam` cannot be list numbering, but the first of `1. Sam #1` can.
   return entries.flatMap(({ leadingNumber, shirtNumber, trailingNumber }) =>
     leadingNumber === null ||
     (leadingNumber === shirtNumber && trailingNumber !== shirtNumber)
@@ -100,8 +105,8 @@ function formatLabels(
 
 /**
  * Returns the labels of the players among `entries`. Leading numbers that
- * restart are list numbering, and those that run 1, 2, 3 are ambiguous. Trailing
- * numbers that repeat are ages.
+ * restart are list numbering, and those that run 1, 2, 3 are ambiguous.
+ * Trailing numbers that repeat are ages.
  */
 export function createLabels(
   entries: readonly RosterEntry[],

@@ -1,5 +1,11 @@
 import { hasLetter, normalizeDigits, sanitizeText } from '@domain/text';
 import { parseVerbatimLabel } from './verbatimLabel';
+import {
+  AMBIGUOUS_MONTHS,
+  getWordKeys,
+  hasOnlyWordsIn,
+  MONTHS,
+} from './vocabulary';
 
 export interface RosterLine {
   /** The sanitized line as it was pasted. */
@@ -25,9 +31,23 @@ const CHAT_PREFIXES = [
   /^\d\d?:\d\d\t[^\t]{1,50}\t/,
 ];
 
+/**
+ * Reduces `March 4, 2015` to its year, so that no `March 4` becomes a player.
+ */
+function reduceDateToYear(date: string): string {
+  return hasOnlyWordsIn(getWordKeys(date).slice(0, 1), MONTHS, AMBIGUOUS_MONTHS)
+    ? date.slice(-4)
+    : date;
+}
+
 const REPLACEMENTS: readonly [RegExp, (match: string) => string][] = [
   [/[\uff01-\uff5e]/g, fullWidthForm => fullWidthForm.normalize('NFKC')],
+  // Chinese lists put an enumeration comma after the number of an item.
+  [/(?:^|\s)\d\d?、(?!\d)/g, marker => `${marker.slice(0, -1)}. `],
   [/[、､،]/g, () => ','],
+  [/\b[a-z]{3,9}\.? \d\d?(?:st|nd|rd|th)?, ?\d{4}\b/gi, reduceDateToYear],
+  // HTML tags, and chat notices such as `<Media omitted>`.
+  [/<[^<>@,;\t]*>|&nbsp;/g, () => ' '],
   [/[؛。]/g, () => ';'],
   [/[–—―−]/g, () => '-'],
   [/(?:\d\ufe0f?\u20e3){1,3}/g, keycaps => ` ${keycaps.replace(/\D/g, '')}. `],
@@ -46,8 +66,10 @@ function normalizeLine(line: string): string {
       result.replace(pattern, getReplacement),
     normalizeDigits(line.split('\t').map(sanitizeText).join('\t')),
   );
-  const prefix = CHAT_PREFIXES.find(pattern => pattern.test(text));
-  return prefix === undefined ? text : text.replace(prefix, '').trim();
+  const prefix = CHAT_PREFIXES.find(pattern => pattern.test(text.trimStart()));
+  return prefix === undefined
+    ? text
+    : text.trimStart().replace(prefix, '').replace(/^ +/, '');
 }
 
 /** Splits `text` at every kind of line break. Blank lines are kept. */
@@ -62,7 +84,9 @@ export function splitLines(text: string): RosterLine[] {
   });
 }
 
-/** Returns `text` without empty cells at its ends, or nothing if it has no word. */
+/**
+ * Returns `text` without empty cells at its ends, or nothing if it has no word.
+ */
 export function getExcludedLines(text: string): string[] {
   const content = /[^\s,;|](?:.*[^\s,;|])?/.exec(text)?.[0] ?? '';
   return hasLetter(content) ? [content.replace(/\s+/g, ' ')] : [];

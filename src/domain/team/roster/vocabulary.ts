@@ -16,24 +16,25 @@ export function createWordSet(words: string): ReadonlySet<string> {
 }
 
 /** Text that contains one of these is not a name, so none is a common name. */
-const TITLE_WORDS = createWordSet(`
+export const TITLE_WORDS = createWordSet(`
   team teams squad roster lineup players list teamsheet starting starters subs
-  substitutes reserves xi vs versus fc afc club united league season cup
+  substitutes reserves versus fc afc club united league season cup
   tournament match matchday game fixture training kickoff confirmed waitlist
+  football soccer academy athletic city rovers wanderers juniors boys girls
   total export exported generated report sheet omitted deleted
   today tonight tomorrow yesterday tuesday wednesday thursday saturday week
-  hello everyone please thanks cheers bring meet for at our this there
+  hi hello all everyone guys please thanks cheers bring our this there
   equipo plantilla alineación convocatoria convocados convocadas jugadores
-  jugadoras titulares suplentes partido temporada lista hola gracias hoy
+  jugadoras titulares suplentes partido temporada lista hola gracias
   lunes martes miércoles jueves viernes sábado
   equipa equipe elenco escalação jogadores jogadoras reservas confirmados jogo
   pelada futebol obrigado hoje amanhã terça feira
-  mannschaft kader aufstellung startelf ersatzbank spiel spieltag saison gegen
+  mannschaft jugend aufstellung startelf ersatzbank spiel spieltag saison gegen
   hallo danke heute dienstag mittwoch donnerstag samstag für
   effectif composition compo joueurs joueuses titulaires remplaçants convoqués
-  liste contre bonjour merci demain mercredi jeudi vendredi samedi dimanche
+  liste contre bonjour demain mercredi jeudi vendredi samedi dimanche
   squadra formazione convocati giocatori titolari riserve partita calcetto ciao
-  grazie domani lunedì martedì mercoledì giovedì venerdì sabato
+  grazie domani lunedì martedì mercoledì giovedì venerdì
   selectie opstelling spelers wissels wedstrijd tegen bedankt zaterdag zondag
   takım kadro kadrosu oyuncular yedekler maçı listesi cumartesi
   состав команда игроки запасные матч список
@@ -44,9 +45,11 @@ const TITLE_WORDS = createWordSet(`
 const TITLE_SUBSTRING =
   /名单|名單|阵容|陣容|首发|首發|替补|替補|比赛|报名|接龙|メンバー|スタメン|チーム|名簿|先発|控え|試合|명단|선발/;
 const AGE_GROUP_OR_FORMAT =
-  /\b(?:u-?|under[ -]?|sub-|[jm]o)\d\d?s?\b|\ba[ -]side\b|\bline[ -]up\b|\bkick[ -]off\b|\b\d\d? ?[vx] ?\d/i;
+  /\b(?:u-?|under[ -]?|sub-|[jm]o)\d\d?s?\b|^vs\.? |\ba[ -]side\b|\bline[ -]up\b|\bkick[ -]off\b|\b\d\d? ?[vx] ?\d/i;
 
-/** Roles that are removed from either end of a name without further evidence. */
+/**
+ * Roles that are removed from either end of a name without further evidence.
+ */
 export const UNAMBIGUOUS_ROLES = createWordSet(`
   gk goalkeeper goalie goleiro torwart kaleci captain capt
 `);
@@ -59,7 +62,7 @@ export const ROLE_WORDS: ReadonlySet<string> = new Set([
   midfield midfielder midfielders winger wingers forward forwards striker
   strikers attack attacker attackers attacking defensive left right centre center
   bench sub substitute reserve starter numbers shirts available playing waiting
-  yes maybe paid tbc tbd
+  yes ok maybe paid tbc tbd
   portero porteros arquero defensa defensas medio medios centrocampista
   centrocampistas delantero delanteros lateral central extremo banquillo capitán
   goleiros guarda redes defesa defesas zagueiro zagueiros volante meia meias
@@ -84,7 +87,7 @@ export const AMBIGUOUS_ROLES = createWordSet(`
   am lm rm cdm cam lw rw cf st ss wing back
   por dfc ld li mc mcd mco med del dc ei gol gr zag lat vol mei ata ala pivô fixo
   tw tor iv lv rv zm om ms sturm gb dg dd mil bu dif cen cc spits saha
-  ok no si sim ja nein oui non
+  no si sim ja nein oui non
 `);
 
 /** Words that introduce or follow an age, a date or contact details. */
@@ -92,6 +95,7 @@ export const DETAIL_WORDS = createWordSet(`
   age aged years yrs yo old born dob tel phone mobile mob cell email mail
   edad años teléfono idade anos telefone alter jahre jahrgang jg geb telefon
   ans téléphone età anni leeftijd jaar yaş возраст лет тел العمر سنة 年齢 年龄
+  歳 才 岁 歲
 `);
 
 /** Labels whose value is one or two people who do not play. */
@@ -104,7 +108,7 @@ export const STAFF_WORDS = createWordSet(`
 /** Labels whose value is a match detail or the players who are absent. */
 export const METADATA_WORDS = createWordSet(`
   venue where when date location address pitch ground kit meet opponent
-  formation note notes out absent injured unavailable lugar fecha hora cancha
+  note notes out absent injured unavailable lugar fecha hora cancha
   bajas local data horário ort datum treffpunkt treffen lieu rdv absents luogo
   ritrovo assenti locatie verzamelen afwezig yer saat tarih место дата время
   المكان 时间 地点 場所 会場 日時 集合
@@ -125,12 +129,16 @@ export const AMBIGUOUS_MONTHS = createWordSet(`
   mars avril aprile maggio mei augustus
 `);
 
+// At either end of a name, these can be initials.
+const PREPOSITIONS = createWordSet('at for vs');
+
 const CONNECTING_WORDS = createWordSet('the of on de del do da du di s');
 
 /** Returns whether `text`, whose word keys are `words`, is a title or prose. */
 export function isTitle(text: string, words: readonly string[]): boolean {
   return (
     hasWordIn(words, TITLE_WORDS) ||
+    hasWordIn(words.slice(1, -1), PREPOSITIONS) ||
     TITLE_SUBSTRING.test(text) ||
     AGE_GROUP_OR_FORMAT.test(text)
   );
@@ -143,7 +151,9 @@ export function hasWordIn(
   return words.some(word => wordSet.has(word));
 }
 
-/** Returns whether `words`, apart from connecting words, are all in `wordSets`. */
+/**
+ * Returns whether `words`, apart from connecting words, are all in `wordSets`.
+ */
 export function hasOnlyWordsIn(
   words: readonly string[],
   ...wordSets: ReadonlySet<string>[]

@@ -5,7 +5,6 @@ import {
   getWordKeys,
   hasOnlyWordsIn,
   hasWordIn,
-  isTitle,
   METADATA_WORDS,
   STAFF_WORDS,
 } from '../vocabulary';
@@ -13,7 +12,7 @@ import {
 export interface LineContent {
   /** The parts of the line that can hold players. */
   sections: string[];
-  hasLabel: boolean;
+  labels: string[];
 }
 
 // Not the colon of a time or a URL.
@@ -22,13 +21,60 @@ const LABEL_COLON = /(?:(?<!\d):|:(?!\d\d))(?!\/\/)/;
 const NUMBER_COLONS = /((?:^|[,;|\t]) ?#?\d{1,3}) ?:(?!\d)/g;
 const BRACKETS = /\([^()]*\)/g;
 const THROUGH_LAST_SEPARATOR = /^.*(?:[,;|\t]|\. | [/-] )/;
-// The verb of `The team is Sam, Alex and Jo` has the function of a colon.
-const INTRODUCTORY_VERB =
-  /^([^,:]{1,60}) (?:is|are|have|will be|sind|sont|sono|zijn) (?=[^:]*,[^:,]*$)/i;
+const FINAL_SENTENCE = /[.!] (?<=[,;|\t].{2,80})([^,;:]{1,80})$/;
+const TEXT_BEFORE_DASH = /^([^,:\d-]{1,60}) - (?=[^:,;|\t]*[,;|\t][^:]*$)/;
+
+// Group 1 is a label without a colon.
+const IMPLICIT_LABELS = [
+  // `The team is Sam, Alex and Jo`
+  /^([^,:]{1,60}) (?:is|are|have|will be|sind|sont|sono|zijn) (?=[^:,;|\t]*[,;|\t][^:]*$)/i,
+  // `Lions 1. Sam 2. Alex`
+  /^([^\d,:]{1,60}) (?=1[.)-]\D{1,60} 2[.)-])/,
+  // `Sam, Alex. Subs Kim, Jo`
+  /((?:^|\. )(?:subs|substitutes|bench)) (?=[^:-]{1,40}[,;|\t])/i,
+];
+
 // More names than this after `Coach:` are a message from the coach.
 const MAX_STAFF_COUNT = 2;
 
-/** Splits the text before a colon into earlier entries and the colon's label. */
+function isTitleText(text: string): boolean {
+  return parseEntry(text).kind === 'title';
+}
+
+/**
+ * Returns whether `label` names a part of a squad, as `Defence` and `Subs` do.
+ */
+export function isSquadLabel(label: string): boolean {
+  return isRole(label) || isTitleText(label);
+}
+
+/** Returns false for the label of staff, a match detail or absent players. */
+export function canIntroducePlayers(label: string, itemCount: number): boolean {
+  const words = getWordKeys(label);
+  return hasWordIn(words, STAFF_WORDS)
+    ? itemCount > MAX_STAFF_COUNT
+    : !hasOnlyWordsIn(words, METADATA_WORDS, DETAIL_WORDS);
+}
+
+/** Returns `line` with a colon after each label, and after nothing else. */
+function normalizeLabels(line: string): string {
+  return IMPLICIT_LABELS.reduce(
+    (text, pattern) => text.replace(pattern, '$1: '),
+    line,
+  )
+    .replace(BRACKETS, bracket => bracket.replace(/:(?!\/)/g, ' '))
+    .replace(NUMBER_COLONS, '$1. ')
+    .replace(TEXT_BEFORE_DASH, (match, text: string) =>
+      isTitleText(text) ? `${text}: ` : match,
+    )
+    .replace(FINAL_SENTENCE, (match, text: string) =>
+      isTitleText(text) ? `; ${text}` : match,
+    );
+}
+
+/**
+ * Splits the text before a colon into earlier entries and the colon's label.
+ */
 function splitLabel(text: string, isLineStart: boolean): [string, string] {
   const entries = THROUGH_LAST_SEPARATOR.exec(text)?.[0] ?? '';
   const label = text.slice(entries.length).trim();
@@ -36,22 +82,23 @@ function splitLabel(text: string, isLineStart: boolean): [string, string] {
   const wordIndex = label.lastIndexOf(' ') + 1;
   const [name, lastWord] = [label.slice(0, wordIndex), label.slice(wordIndex)];
   const isAttached =
-    (!isLineStart || entries !== '') &&
-    hasPlayerName(parseEntry(name)) &&
-    (entries === '' ||
-      isRole(lastWord) ||
-      isTitle(lastWord, getWordKeys(lastWord)));
+    name !== '' &&
+    (entries === '' ? !isLineStart : isSquadLabel(lastWord)) &&
+    hasPlayerName(parseEntry(name));
   return isAttached ? [entries + name, lastWord] : [entries, label];
 }
 
-function isPlayerSection(label: string, section: string): boolean {
-  const words = getWordKeys(label);
-  if (hasWordIn(words, STAFF_WORDS)) {
-    return (
-      section.split(/[,;]| and /i).filter(hasLetter).length > MAX_STAFF_COUNT
-    );
-  }
-  return !hasOnlyWordsIn(words, METADATA_WORDS, DETAIL_WORDS);
+/** In `Sam: 7` and `Alex: GK`, the text before the colon is the player. */
+function isPlayerWithAttribute(item: string): boolean {
+  const [key = '', value = ''] = item.split(LABEL_COLON);
+  const isNumberList = /^(?: #?[1-9]\d?\b){3}/.test(value);
+  return (
+    (/\d/.test(value) || hasLetter(value)) &&
+    !isNumberList &&
+    hasPlayerName(parseEntry(key)) &&
+    canIntroducePlayers(key, 1) &&
+    !hasPlayerName(parseEntry(value))
+  );
 }
 
 /**
@@ -59,40 +106,36 @@ function isPlayerSection(label: string, section: string): boolean {
  * together with their values.
  */
 export function removeGroupLabels(line: string): LineContent {
-  const text = line
-    .replace(BRACKETS, bracket => bracket.replace(/:(?!\/)/g, ' '))
-    .replace(NUMBER_COLONS, '$1. ')
-    .replace(INTRODUCTORY_VERB, '$1: ');
+  const text = normalizeLabels(line);
   const pieces = text.split(LABEL_COLON);
-  // In `Sam: 7, Alex: GK`, the text before each colon is the player.
-  const hasLabel =
-    pieces.length > 1 &&
-    !text
+  if (
+    pieces.length === 1 ||
+    text
       .split(/[,;|]/)
-      .filter(item => item.trim() !== '')
-      .every(item => {
-        const [key = '', value = ''] = item.split(LABEL_COLON);
-        return /\d/.test(value) || hasLetter(value)
-          ? hasPlayerName(parseEntry(key)) &&
-              !hasPlayerName(parseEntry(value)) &&
-              !/^(?: #?\d\d?){3}/.test(value)
-          : false;
-      });
-  if (!hasLabel) {
-    return { sections: [text], hasLabel };
+      .every(item => item.trim() === '' || isPlayerWithAttribute(item))
+  ) {
+    return { sections: [text], labels: [] };
   }
   const sections: string[] = [];
-  let label = '';
+  const labels: string[] = [];
   pieces.forEach((piece, index) => {
+    const label = labels.at(-1) ?? '';
     const [section, nextLabel] =
       index === pieces.length - 1
-        ? [piece, '']
+        ? [piece, null]
         : splitLabel(piece, index === 0);
-    if (isPlayerSection(label, section)) {
+    if (
+      canIntroducePlayers(
+        label,
+        section.split(/[,;]| and /i).filter(hasLetter).length,
+      )
+    ) {
       // The number of `1. Keeper: Sam` belongs to the entry.
       sections.push((/^\d{1,3} ?[.)-] /.exec(label)?.[0] ?? '') + section);
     }
-    label = nextLabel;
+    if (nextLabel !== null) {
+      labels.push(nextLabel);
+    }
   });
-  return { sections, hasLabel };
+  return { sections, labels };
 }

@@ -1,147 +1,83 @@
-import type { RosterEntry } from '../entry';
 import { isMajority } from '../statistics';
+import { canIntroducePlayers } from './groupLabels';
 import type { ListLine } from './listLine';
+import { getPlayerEntries, hasExplicitPlayer } from './listLine';
+import {
+  findMarkedLines,
+  hasBulletOrNumber,
+  removeUnmarkedHeadings,
+} from './markers';
 
 const DATE_OR_TIME =
   /\d[:/]\d|\d\.\d\d?\.|\b(?:19|20)\d\d\b|\d ?(?:[ap]m|h|hs|uhr)\b|\dh\d\d|\d(?:st|nd|rd|th)\b|\d[月時点]/i;
 // A Markdown heading, an exclamation, or a question of at least three words.
 const HEADING_PUNCTUATION = /^#+ ?[^\d\s#]|!$|^\S+ \S+ .*\?$/;
-const TYPOGRAPHIC_BULLET = /[-*+>•·・‣⁃∙\u25a0-\u25ff\uf0b7]/;
 const MIN_ENUMERATION_LENGTH = 3;
 
-function getPlayers(line: ListLine): RosterEntry[] {
-  return line.entries.filter(({ kind }) => kind === 'player');
-}
-
-function getLeadingNumber(line: ListLine | undefined): number | null {
-  return line?.entries[0]?.leadingNumber ?? null;
-}
-
 function isGroup(line: ListLine): boolean {
-  return line.hasLabel || line.entries.length > 1;
+  return line.labels.length > 0 || line.entries.length > 1;
 }
 
-/** Returns whether `line` lacks the numbers, roles and lists that players have. */
-function canBeHeading(line: ListLine): boolean {
+function isLonePhrase(line: ListLine): boolean {
   return (
-    !line.hasLabel &&
-    line.entries.length < MIN_ENUMERATION_LENGTH &&
-    !/\((?:gk|c)\)/i.test(line.text) &&
-    line.entries.every(
-      entry =>
-        !entry.isVerbatim &&
-        entry.leadingNumber === null &&
-        entry.shirtNumber === null,
-    )
+    !isGroup(line) &&
+    !hasExplicitPlayer(line) &&
+    !hasBulletOrNumber(line) &&
+    !/[,;\d]/.test(line.text)
   );
 }
 
-/** Removes lines that their words or punctuation identify as titles or prose. */
-function filterByContent(lines: readonly ListLine[]): ListLine[] {
+/**
+ * Removes the paragraph below a heading such as `Coaches:` or `Unavailable:`.
+ */
+function removeNonPlayerSections(lines: readonly ListLine[]): ListLine[] {
+  const sections: ListLine[][] = [];
+  for (const line of lines) {
+    if (line.startsParagraph || line.labels.length > 0) {
+      sections.push([]);
+    }
+    sections.at(-1)?.push(line);
+  }
+  const playerSections = sections.filter(
+    ([heading, ...bodyLines]) =>
+      heading?.entries.length !== 0 ||
+      !heading.text.endsWith(':') ||
+      canIntroducePlayers(heading.labels.at(-1) ?? '', bodyLines.length),
+  );
+  return playerSections.flat();
+}
+
+/** Removes lines whose words, date or punctuation show a title or prose. */
+function removeTitles(lines: readonly ListLine[]): ListLine[] {
   const playerLines = lines.filter(line => {
     const titleCount = line.entries.filter(
       ({ kind }) => kind === 'title',
     ).length;
     return (
-      getPlayers(line).length >
-      (getLeadingNumber(line) === null ? titleCount : 0)
+      getPlayerEntries(line).length > (hasBulletOrNumber(line) ? 0 : titleCount)
     );
   });
-  const hasDate = (line: ListLine): boolean => DATE_OR_TIME.test(line.text);
-  const hasBirthDates = isMajority(playerLines, hasDate);
+  // A feature of most lines, such as a date of birth, identifies no title.
+  const titleTests = [
+    (line: ListLine) => DATE_OR_TIME.test(line.text),
+    (line: ListLine) => HEADING_PUNCTUATION.test(line.text),
+    (line: ListLine) => line.isEmphasized,
+  ].filter(hasFeature => !isMajority(playerLines, hasFeature));
   return playerLines.filter(
     line =>
-      TYPOGRAPHIC_BULLET.test(line.bullet) ||
-      getPlayers(line).length >= MIN_ENUMERATION_LENGTH ||
-      getPlayers(line).some(
-        entry => (entry.leadingNumber ?? entry.shirtNumber) !== null,
+      hasBulletOrNumber(line) ||
+      line.entries.some(
+        ({ shirtNumber, isVerbatim }) => isVerbatim || shirtNumber !== null,
       ) ||
-      (line.hasLabel && getPlayers(line).length > 1) ||
-      !(
-        HEADING_PUNCTUATION.test(line.text) ||
-        (hasDate(line) && !hasBirthDates)
-      ),
+      getPlayerEntries(line).length + line.labels.length >=
+        MIN_ENUMERATION_LENGTH ||
+      !titleTests.some(hasFeature => hasFeature(line)),
   );
 }
 
-/** Returns the lines of a numbered or bulleted list, or none for other text. */
-function findMarkedLines(lines: readonly ListLine[]): Set<ListLine> {
-  const markerTests: ((line: ListLine, index: number) => boolean)[] = [
-    line =>
-      TYPOGRAPHIC_BULLET.test(line.bullet) || getLeadingNumber(line) !== null,
-    // An emoji also decorates titles, so it has to be part of a series.
-    (line, index) =>
-      line.bullet !== '' &&
-      [index - 1, index + 1].some(otherIndex => {
-        const bullet = lines[otherIndex]?.bullet ?? '';
-        const isAdjacent = !lines[Math.max(index, otherIndex)]?.startsParagraph;
-        return bullet === line.bullet || (bullet !== '' && isAdjacent);
-      }),
-    hasTrailingNumber,
-  ];
-  for (const isMarked of markerTests) {
-    const markedLines = lines.filter(isMarked);
-    const entryCount = markedLines.flatMap(line => line.entries).length;
-    if (entryCount > 1 && entryCount >= lines.length - markedLines.length) {
-      return new Set(markedLines);
-    }
-  }
-  return new Set();
-}
-
-function hasTrailingNumber(line: ListLine): boolean {
-  return line.entries.some(entry => entry.trailingNumber !== null);
-}
-
 /**
- * In a numbered or bulleted list, an unmarked line between blank lines is a
- * heading. So is one above the first bullet, or above numbering that starts at 1.
+ * Returns whether the first line is a lone phrase above lines of several names.
  */
-function filterByMarkers(
-  lines: readonly ListLine[],
-  markedLines: ReadonlySet<ListLine>,
-): ListLine[] {
-  const firstIndex = lines.findIndex(line => markedLines.has(line));
-  const isDoubleSpaced =
-    lines.slice(firstIndex + 1).every(line => line.startsParagraph) &&
-    markedLines.size > 1;
-  const startsNumbering = (index: number): boolean => {
-    const [first, second] = lines
-      .slice(index, index + 2)
-      .flatMap(line => line.entries.slice(0, 2));
-    return (
-      first?.leadingNumber === 1 &&
-      first.shirtNumber === null &&
-      (second?.leadingNumber ?? 2) === 2
-    );
-  };
-  const hasBullet = (index: number): boolean =>
-    (lines[index]?.bullet ?? '') !== '';
-  const hasShirtNumbers =
-    !hasBullet(firstIndex) && !startsNumbering(firstIndex);
-
-  return lines.filter((line, index) => {
-    if (
-      markedLines.has(line) ||
-      !canBeHeading(line) ||
-      (hasShirtNumbers && hasTrailingNumber(line))
-    ) {
-      return true;
-    }
-    const nextLine = lines[index + 1];
-    const isIsolated =
-      line.startsParagraph &&
-      (nextLine?.startsParagraph ?? !(isDoubleSpaced && hasShirtNumbers));
-    const introducesList =
-      !hasShirtNumbers &&
-      (index < firstIndex ||
-        startsNumbering(index + 1) ||
-        (line.startsParagraph && hasBullet(index + 1)));
-    return !isIsolated && !introducesList;
-  });
-}
-
-/** Returns whether the first line is a lone phrase above lines of several names. */
 function hasTitleAboveGroups([
   firstLine,
   ...otherLines
@@ -150,28 +86,52 @@ function hasTitleAboveGroups([
   if (firstLine === undefined || secondLine === undefined) {
     return false;
   }
-  // A formation starts with the goalkeeper's surname, directly above the defence.
-  const isSetApart =
-    secondLine.startsParagraph ||
-    secondLine.hasLabel ||
-    firstLine.text.includes(' ');
+  // A formation starts with the goalkeeper's surname, directly above the
+  // defence.
+  const canBeFormation =
+    otherLines.length > 1 &&
+    !secondLine.startsParagraph &&
+    secondLine.labels.length === 0 &&
+    !firstLine.text.includes(' ');
   return (
-    isSetApart &&
-    canBeHeading(firstLine) &&
-    !/[,;]/.test(firstLine.text) &&
-    !isGroup(firstLine) &&
+    !canBeFormation &&
+    isLonePhrase(firstLine) &&
     isGroup(secondLine) &&
     otherLines.slice(0, -1).every(isGroup) &&
-    otherLines.flatMap(getPlayers).length >= MIN_ENUMERATION_LENGTH
+    otherLines.flatMap(getPlayerEntries).length >= MIN_ENUMERATION_LENGTH
+  );
+}
+
+/** Returns whether the first line is a lone phrase above another title. */
+function hasTitleAboveTitle(
+  lines: readonly ListLine[],
+  allLines: readonly ListLine[],
+): boolean {
+  const [firstLine, secondLine] = lines;
+  if (
+    firstLine === undefined ||
+    secondLine === undefined ||
+    firstLine !== allLines[0]
+  ) {
+    return false;
+  }
+  return (
+    isLonePhrase(firstLine) &&
+    lines.length > 2 &&
+    secondLine !== allLines[1] &&
+    allLines[1]?.entries[0]?.kind === 'title'
   );
 }
 
 /** Returns the lines that hold players. */
-export function removeHeadings(lines: readonly ListLine[]): ListLine[] {
-  const playerLines = filterByContent(lines);
-  const markedLines = findMarkedLines(playerLines);
-  if (markedLines.size > 0) {
-    return filterByMarkers(playerLines, markedLines);
-  }
-  return hasTitleAboveGroups(playerLines) ? playerLines.slice(1) : playerLines;
+export function removeHeadings(allLines: readonly ListLine[]): ListLine[] {
+  const untitledLines = removeTitles(removeNonPlayerSections(allLines));
+  const hasTitle =
+    hasTitleAboveGroups(untitledLines) ||
+    hasTitleAboveTitle(untitledLines, allLines);
+  const lines = untitledLines.slice(hasTitle ? 1 : 0);
+  const markedLines = findMarkedLines(lines);
+  return markedLines.size > 0
+    ? removeUnmarkedHeadings(lines, markedLines)
+    : lines;
 }

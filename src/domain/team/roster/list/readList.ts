@@ -59,9 +59,10 @@ export function readList(rosterLines: readonly RosterLine[]): ParsedRoster {
   return {
     players: surnameFirstLabels.players,
     excludedLines,
-    ambiguity: surnameFirstLabels.ambiguity ?? {
-      kind: 'surnameFirst',
-      alternativePlayers: players,
-    },
+    ambiguity:
+      surnameFirstLabels.ambiguity ??
+      (players.length > surnameFirstLabels.players.length
+        ? { kind: 'surnameFirst', alternativePlayers: players }
+        : null),
   };
 }

@@ -27,11 +27,13 @@ const FINAL_CONJUNCTION = createSeparator(
 const UPPER_CASE_FINAL_CONJUNCTION = createSeparator(' (?:Y|E|EN) ', 'g');
 const DASH = createSeparator('(?<!\\d) - (?!#?\\d)');
 const WEAK_SEPARATOR = createSeparator(
-  `(?<!\\d) - (?!#?\\d)|・|${ARABIC_AND}|(?<=${CJK}) (?=${CJK})`,
+  `(?<!\\d) - (?!#?\\d)|・| [ye] |${ARABIC_AND}|(?<=${CJK}) (?=${CJK})`,
 );
 
-const NUMBER_RUN = /^#?\d\d?(?:(?:\.? | ?- ?)#?\d\d?){1,99}\.?$/;
-const DATE_OR_PHONE = /^\d\d-\d\d-\d\d$|^0[67](?:[ -]\d\d){4}$/;
+const NUMBER_RUN = /^#?\d\d?(?:(?:\.? | ?[-/] ?)#?\d\d?){1,99}\.?$/;
+// A date, a formation, or a French mobile number.
+const OTHER_NUMBER_RUN =
+  /^(?:\d\d-\d\d-\d\d|\d\d?(?:\/\d\d?){1,2}|[2-5](?:-[1-5]){2,4}|0[67](?:[ -]\d\d){4})$/;
 const BEFORE_NUMBER =
   / (?=#?\d{1,3}(?:[.)](?: |$)|(?: ?[.):-] ?| )[^\s\d(#+.:-]))/;
 const BEFORE_BRACKETED_NUMBER = / ?(?=\(\d{1,3}\))/;
@@ -52,7 +54,9 @@ function hasNames(pieces: readonly string[], minCount: number): boolean {
   );
 }
 
-/** Splits `1. Sam 2. Alex` before each number, and `Sam 7 Alex 9` after each. */
+/**
+ * Splits `1. Sam 2. Alex` before each number, and `Sam 7 Alex 9` after each.
+ */
 function splitAtNumbers(text: string): string[] {
   const isNumberLast = /^[^\d#(]/.test(text) && /\d\)?$/.test(text);
   const numberFirstBoundary = text.startsWith('(')
@@ -68,7 +72,7 @@ function splitAtNumbers(text: string): string[] {
 }
 
 function splitNumberRun(text: string): string[] {
-  return NUMBER_RUN.test(text) && !DATE_OR_PHONE.test(text)
+  return NUMBER_RUN.test(text) && !OTHER_NUMBER_RUN.test(text)
     ? (text.match(/#?\d+/g) ?? [])
     : [text];
 }

@@ -2,21 +2,24 @@ import type { RosterEntry } from '../entry';
 import { isMajority } from '../statistics';
 import type { EntryGroup, ListLine } from './listLine';
 
+const WRAPPED_LINE_END = /(?:,| and| &)$/i;
+
 /** Returns `Lee, Sam` as one entry, or null if `group` has another form. */
 function joinNamePair({ text, entries }: EntryGroup): RosterEntry | null {
   const [surname, givenName, ...otherEntries] = entries.filter(
     ({ kind }) => kind === 'player',
   );
+  if (surname?.name.includes(',')) {
+    return givenName === undefined ? surname : null;
+  }
   if (
     !surname?.name ||
     !givenName?.name ||
     otherEntries.length > 0 ||
     surname.trailingNumber !== null ||
     givenName.leadingNumber !== null ||
-    surname.name.includes(',') ||
     text.startsWith('"') ||
-    !text.includes(',') ||
-    text.endsWith(',')
+    !text.includes(',')
   ) {
     return null;
   }
@@ -46,9 +49,11 @@ export function readSurnameFirst(
       ? isMajority(pairs, isPair)
       : pairs.every(isPair);
   const isSurnameFirst =
-    groups.length > 1 &&
+    (groups.length > 1 || (pairs[0]?.shirtNumber ?? null) !== null) &&
     hasPairs &&
-    !lines.some(line => line.hasLabel) &&
+    !lines.some(
+      line => line.labels.length > 0 || WRAPPED_LINE_END.test(line.text),
+    ) &&
     !lines.every(line => line.entries.every(isFullName));
   return isSurnameFirst
     ? groups.flatMap((group, index) => pairs[index] ?? group.entries)

@@ -61,16 +61,22 @@ function getHeaderTypes({
   return valueCount < 2 || cells.some(isNumberCell)
     ? []
     : cells.map(cell =>
-        getColumnType(getWordKeys(cell.replace('#', ' number'))),
+        getColumnType(
+          getWordKeys(cell.replace(/\([^()]*\)/g, '').replace('#', ' number')),
+        ),
       );
 }
 
-/** `No` is also an answer, so a `number` column alone does not make a header. */
+/**
+ * `No` is also an answer, so a `number` column alone does not make a header.
+ */
 export function isHeaderRow(row: TableRow): boolean {
   return getHeaderTypes(row).some(type => type !== null && type !== 'number');
 }
 
-/** Returns the first column of distinct text, and the next if it has surnames. */
+/**
+ * Returns the first column of distinct text, and the next if it has surnames.
+ */
 function inferNameIndices(textColumns: readonly Column[]): number[] {
   const [first, second] = textColumns.filter(
     ({ values }) => new Set(values).size * 2 > values.length,
@@ -112,14 +118,18 @@ export function readHeaderLayout(
   const bodyRows = rows
     .slice(headerIndex + 1)
     .filter(({ cells }) => cells.length > 1);
-  if (header === undefined || bodyRows.length === 0) {
+  if (header === undefined || (bodyRows.length === 0 && maxTypeCount === 1)) {
     return null;
   }
   const types = getHeaderTypes(header);
   const columns = getColumns(bodyRows);
-  const statedIndices = (['firstName', 'lastName'] as const)
-    .map(type => types.indexOf(types.includes(type) ? type : 'name'))
-    .filter(index => index !== -1);
+  const findNameIndex = (type: ColumnType): number =>
+    types.indexOf(types.includes(type) ? type : 'name');
+  const statedIndices = [
+    findNameIndex('firstName'),
+    types.indexOf('surnamePrefix'),
+    findNameIndex('lastName'),
+  ].filter(index => index !== -1);
   const nameIndices =
     statedIndices.length > 0
       ? [...new Set(statedIndices)]

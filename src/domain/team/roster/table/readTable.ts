@@ -4,7 +4,12 @@ import { createLabels } from '../labels';
 import type { RosterLine } from '../lines';
 import { getExcludedLines } from '../lines';
 import type { ParsedRoster } from '../types';
-import { getWordKeys, hasOnlyWordsIn, STAFF_WORDS } from '../vocabulary';
+import {
+  getWordKeys,
+  hasOnlyWordsIn,
+  STAFF_WORDS,
+  TITLE_WORDS,
+} from '../vocabulary';
 import type { TableLayout } from './columns';
 import {
   inferLayout,
@@ -16,7 +21,8 @@ import type { TableRow } from './rows';
 import { parseRows } from './rows';
 
 // In order of how rarely they occur inside a cell. Two spaces delimit aligned
-// columns. Papa Parse's own detection samples ten rows, which can all be titles.
+// columns. Papa Parse's own detection samples ten rows, which can all be
+// titles.
 const DELIMITERS = ['\t', '|', ';', ',', '  '];
 
 // Papa Parse copies the rest of the line at each malformed quote, which takes
@@ -24,7 +30,8 @@ const DELIMITERS = ['\t', '|', ';', ',', '  '];
 const MAX_ROW_LENGTH = 5000;
 
 function joinNameCells(cells: readonly string[]): string {
-  const [givenName = '', surname = ''] = cells;
+  const givenName = cells[0] ?? '';
+  const surname = cells.slice(1).join(' ').trim();
   // Beside `First name` or `Surname`, a `Name` column can hold the full name.
   if (surname.startsWith(`${givenName} `)) {
     return surname;
@@ -47,23 +54,32 @@ function readRow(
     headerIndex === -1 ? nameCells.join(' ').trim() : joinNameCells(nameCells);
   const shirtNumber = parseNumberCell(row.cells[numberIndex] ?? '');
   const entry = parseEntry(text);
+  // In a row that has the table's structure, a title word is part of a name.
+  const isDataRow =
+    shirtNumber !== null || (headerIndex !== -1 && row.valueCount > 1);
+  if (
+    entry.kind === 'title' &&
+    (!isDataRow || hasOnlyWordsIn(getWordKeys(entry.name), TITLE_WORDS))
+  ) {
+    return null;
+  }
   if (shirtNumber !== null) {
     // The number column makes any number in the name cell part of the name.
     const name = /^\d/.test(entry.suffix)
       ? `${entry.name} ${entry.suffix}`
       : entry.name;
-    return entry.kind === 'title' ? null : createEntry({ name, shirtNumber });
+    return createEntry({ name, shirtNumber });
   }
   const isStaff = row.cells.some(cell =>
     hasOnlyWordsIn(getWordKeys(cell), STAFF_WORDS),
   );
-  return entry.kind !== 'player' ||
+  return entry.kind === 'attribute' ||
     entry.name === '' ||
     text.endsWith(':') ||
     isStaff ||
     isHeaderRow(row)
     ? null
-    : entry;
+    : { ...entry, kind: 'player' };
 }
 
 function readRows(
@@ -73,16 +89,20 @@ function readRows(
   const firstIndex = rows.findIndex(({ valueCount }) => valueCount > 1);
   const isBlank = (index: number): boolean =>
     (rows[index]?.valueCount ?? 0) === 0;
+  const isWide = (rows[firstIndex]?.valueCount ?? 0) > 2;
+  const isDoubleSpaced = rows.every(
+    (_, index) => isBlank(index) || isBlank(index + 1),
+  );
   // A row with one value is a title or a player without a number. A title lacks
-  // delimiters or has a blank row beside it.
+  // delimiters or several values, or has a blank row beside it.
   const isTitleRow = (
     { cells, valueCount }: TableRow,
     index: number,
   ): boolean =>
     valueCount === 1 &&
     (index < firstIndex
-      ? cells.length !== 2 || isBlank(index + 1)
-      : cells.length === 1 && isBlank(index - 1) && !isBlank(index - 3));
+      ? cells.length === 1 || isWide || (isBlank(index + 1) && !isDoubleSpaced)
+      : cells.length === 1 && isBlank(index - 1) && !isDoubleSpaced);
   const entries = rows.map((row, index) =>
     index <= layout.headerIndex ||
     row.valueCount === 0 ||
