@@ -1,1 +1,2 @@
+export { EditMatchScreen } from './screens/EditMatchScreen';
 export { SetupScreen } from './screens/SetupScreen';

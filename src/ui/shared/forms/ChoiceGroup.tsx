@@ -3,9 +3,15 @@ import { View } from 'react-native';
 import { CheckableButton } from '../components/CheckableButton';
 import { layout } from '../theme';
 
-interface ChoiceGroupProps<Value> {
+export interface Choice<Value> {
+  value: Value;
+  label: string;
+  isDisabled?: boolean;
+}
+
+export interface ChoiceGroupProps<Value> {
   accessibilityLabel: string;
-  choices: readonly { value: Value; label: string }[];
+  choices: readonly Choice<Value>[];
   value: Value;
   onChange: (value: Value) => void;
   /** Gives each choice the test ID `<prefix>-<value>`. */
@@ -22,13 +28,14 @@ export function ChoiceGroup<Value extends string | number>({
 }: ChoiceGroupProps<Value>): ReactNode {
   return (
     <View role="radiogroup" aria-label={accessibilityLabel} style={layout.grid}>
-      {choices.map(({ value, label }) => (
+      {choices.map(({ value, label, isDisabled }) => (
         <CheckableButton
           key={value}
           role="radio"
           label={label}
           size="control"
           isChecked={value === selectedValue}
+          isDisabled={isDisabled}
           onPress={() => onChange(value)}
           testID={`${testIDPrefix}-${value}`}
         />

@@ -1,14 +1,21 @@
 import { usePreventRemove } from '@react-navigation/native';
 import type { NavigationAction } from '@react-navigation/native';
 import { createContext, useCallback, useEffect, useRef } from 'react';
-import type { ReactNode } from 'react';
-import { Keyboard, ScrollView, View } from 'react-native';
+import type { ReactElement, ReactNode } from 'react';
+import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
+import { Button } from '../components/Button';
+import type { ButtonProps } from '../components/Button';
+import { Card } from '../components/Card';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
+import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useStackNavigation } from '../navigation/routes';
 import { ConfirmStep } from '../sheets/ConfirmStep';
-import { useSheet } from '../sheets/useSheet';
-import { layout, SPACING } from '../theme';
+import type { SheetController } from '../sheets/useSheet';
+import { layout, SIZES, SPACING, useIsCompact } from '../theme';
+
+/** Keeps the title of a card in view above its first field. */
+const SCROLL_MARGIN = SIZES.control;
 
 /** Scrolls the enclosing form so that the given field is at its top. */
 export const ScrollToFieldContext = createContext<
@@ -18,9 +25,14 @@ export const ScrollToFieldContext = createContext<
 interface FormScreenProps {
   title: string;
   hasUnsavedChanges: boolean;
+  onDiscard?: () => void;
   /** Set once the form is saved: it is dispatched without a confirmation. */
   exitAction: NavigationAction | null;
-  submitButton: ReactNode;
+  sheet: SheetController<ReactElement>;
+  /** Stays above the submit button if there is room, or else ends the form. */
+  summary?: ReactNode;
+  submitButton: Pick<ButtonProps, 'label' | 'icon' | 'testID'>;
+  onSubmit: () => void;
   children: ReactNode;
 }
 
@@ -28,18 +40,36 @@ interface FormScreenProps {
 export function FormScreen({
   title,
   hasUnsavedChanges,
+  onDiscard,
   exitAction,
+  sheet,
+  summary,
   submitButton,
+  onSubmit,
   children,
 }: FormScreenProps): ReactNode {
   const navigation = useStackNavigation();
-  const sheet = useSheet<NavigationAction>();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const isCompact = useIsCompact();
+  const isSummaryFixed = !useIsKeyboardVisible() && !isCompact;
 
   usePreventRemove(hasUnsavedChanges && !exitAction, ({ data }) => {
     Keyboard.dismiss();
-    sheet.showStep(data.action);
+    sheet.showStep(
+      <ConfirmStep
+        title="Discard your changes?"
+        message="What you entered here has not been saved."
+        acceptLabel="Discard"
+        cancelLabel="Keep editing"
+        isDestructive
+        isWrite={false}
+        onAccept={() => {
+          onDiscard?.();
+          navigation.dispatch(data.action);
+        }}
+      />,
+    );
   });
   useEffect(() => {
     if (exitAction) {
@@ -50,29 +80,37 @@ export function FormScreen({
   const scrollToField = useCallback((field: View) => {
     if (contentRef.current) {
       field.measureLayout(contentRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({ y: Math.max(0, y - SPACING.xl) }),
+        scrollRef.current?.scrollTo({ y: Math.max(0, y - SCROLL_MARGIN) }),
       );
     }
   }, []);
 
+  function submitForm(): void {
+    // The button can be pressed again while the saved form is leaving.
+    if (!exitAction) {
+      Keyboard.dismiss();
+      sheet.closeSheet();
+      onSubmit();
+    }
+  }
+
   return (
     <Screen
-      footer={submitButton}
+      footer={
+        <>
+          {summary && isSummaryFixed && (
+            <View style={styles.fixedSummary}>{summary}</View>
+          )}
+          <Button
+            tone="primary"
+            isWrite
+            onPress={submitForm}
+            {...submitButton}
+          />
+        </>
+      }
       sheet={sheet}
-      renderSheetStep={action => (
-        <ConfirmStep
-          title="Discard your changes?"
-          message="What you entered here has not been saved."
-          acceptLabel="Discard"
-          cancelLabel="Keep editing"
-          isDestructive
-          isWrite={false}
-          onAccept={() =>
-            sheet.closeSheetThen(() => navigation.dispatch(action))
-          }
-          onCancel={sheet.closeSheet}
-        />
-      )}
+      renderSheetStep={step => step}
     >
       <ScreenHeader title={title} />
       <ScrollView ref={scrollRef} keyboardShouldPersistTaps="handled">
@@ -80,8 +118,13 @@ export function FormScreen({
           <ScrollToFieldContext value={scrollToField}>
             {children}
           </ScrollToFieldContext>
+          {summary && !isSummaryFixed && <Card title="Summary">{summary}</Card>}
         </View>
       </ScrollView>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  fixedSummary: { paddingHorizontal: SPACING.xs },
+});

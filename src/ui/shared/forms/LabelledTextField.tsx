@@ -1,16 +1,17 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import type { TextInputProps } from 'react-native';
 import { FieldError } from '../components/FieldError';
 import { TextField } from '../components/TextField';
-import { ThemedText } from '../components/ThemedText';
 import { layout } from '../theme';
-import { useTextField } from './useTextField';
+import { FieldLabel } from './FieldLabel';
+import { MAX_LINE_LENGTH, useFormField } from './useFormField';
 
-interface LabelledTextFieldProps extends TextInputProps {
+interface LabelledTextFieldProps {
   name: string;
   label: string;
   hint?: string;
+  placeholder: string;
+  testID: string;
 }
 
 export function LabelledTextField({
@@ -19,22 +20,23 @@ export function LabelledTextField({
   hint,
   ...props
 }: LabelledTextFieldProps): ReactNode {
-  const { containerRef, inputProps, errorMessage } = useTextField(name);
+  const { value, setValue, errorMessage, containerRef, inputRef } =
+    useFormField(name);
   return (
     <View ref={containerRef} collapsable={false} style={layout.stack}>
-      <ThemedText variant="strong">{label}</ThemedText>
+      <FieldLabel label={label} hint={hint} />
       <TextField
-        autoCapitalize="words"
-        {...props}
-        {...inputProps}
+        ref={inputRef}
         accessibilityLabel={label}
+        autoCapitalize="words"
+        returnKeyType="done"
+        maxLength={MAX_LINE_LENGTH}
+        value={value}
+        onChangeText={setValue}
+        hasError={errorMessage !== undefined}
+        {...props}
       />
       <FieldError message={errorMessage} />
-      {hint !== undefined && (
-        <ThemedText variant="caption" color="secondary">
-          {hint}
-        </ThemedText>
-      )}
     </View>
   );
 }

@@ -2,12 +2,15 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
-import { ThemedText } from '../components/ThemedText';
 import { defineThemedStyles, layout, RADII, SIZES, SPACING } from '../theme';
+import { FieldLabel } from './FieldLabel';
+import { FormRow } from './FormRow';
 
 export interface SwitchRowProps {
   label: string;
   hint?: string;
+  /** Disables the switch. */
+  lockReason?: string;
   value: boolean;
   onChange: (value: boolean) => void;
   testID: string;
@@ -17,34 +20,38 @@ export interface SwitchRowProps {
 export function SwitchRow({
   label,
   hint,
+  lockReason,
   value,
   onChange,
   testID,
 }: SwitchRowProps): ReactNode {
   const styles = useStyles();
+  const isDisabled = lockReason !== undefined;
   return (
-    <Tappable
-      role="switch"
-      accessibilityLabel={hint ? `${label}. ${hint}` : label}
-      isChecked={value}
-      onPress={() => onChange(!value)}
-      style={layout.row}
-      testID={testID}
-    >
-      <View style={layout.fill}>
-        <ThemedText variant="strong">{label}</ThemedText>
-        {hint !== undefined && (
-          <ThemedText variant="caption" color="secondary">
-            {hint}
-          </ThemedText>
-        )}
-      </View>
-      <View style={[styles.track, value && styles.checkedTrack]}>
-        <View style={styles.thumb}>
-          {value && <Icon name="check" size="sm" color="accent" />}
+    <FormRow lockReason={lockReason}>
+      <Tappable
+        role="switch"
+        accessibilityLabel={hint ? `${label}. ${hint}` : label}
+        isChecked={value}
+        isDisabled={isDisabled}
+        onPress={() => onChange(!value)}
+        style={layout.row}
+        testID={testID}
+      >
+        <FieldLabel label={label} hint={hint} style={layout.fill} />
+        <View
+          style={[
+            styles.track,
+            value && styles.checkedTrack,
+            isDisabled && styles.disabledTrack,
+          ]}
+        >
+          <View style={styles.thumb}>
+            {value && <Icon name="check" size="sm" color="accent" />}
+          </View>
         </View>
-      </View>
-    </Tappable>
+      </Tappable>
+    </FormRow>
   );
 }
 
@@ -59,6 +66,7 @@ const useStyles = defineThemedStyles(palette => ({
     alignItems: 'flex-end',
     ...palette.tones.primary.surface,
   },
+  disabledTrack: { backgroundColor: palette.divider },
   thumb: {
     width: SIZES.switchThumb,
     height: SIZES.switchThumb,

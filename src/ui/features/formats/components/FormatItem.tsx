@@ -1,63 +1,91 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Format } from '@domain/format/rulesSchema';
 import { summarizeFormat } from '@domain/format/summary';
-import type { Format } from '@domain/format/types';
-import { Button } from '@ui/shared/components/Button';
+import { isolateText } from '@domain/text';
+import { ButtonFrame } from '@ui/shared/components/ButtonFrame';
 import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
+import type { IconName } from '@ui/shared/components/Icon';
 import { ThemedText } from '@ui/shared/components/ThemedText';
 import { useStackNavigation } from '@ui/shared/navigation/routes';
-import { layout } from '@ui/shared/theme';
+import { layout, SPACING } from '@ui/shared/theme';
+import { FormatStrip } from './FormatStrip';
 
 interface FormatItemProps {
   format: Format;
   onDelete: (format: Format) => void;
 }
 
-export function FormatItem({ format, onDelete }: FormatItemProps): ReactNode {
-  const navigation = useStackNavigation();
-  const openEditor = (mode: 'edit' | 'duplicate'): void =>
-    navigation.navigate('FormatEditor', { mode, source: format });
+export const FormatItem = memo(
+  ({ format, onDelete }: FormatItemProps): ReactNode => {
+    const navigation = useStackNavigation();
+    const openEditor = (mode: 'edit' | 'duplicate'): void =>
+      navigation.navigate('FormatEditor', { mode, source: format });
 
-  function renderAction(label: string, onPress: () => void): ReactNode {
-    return (
-      <Button
-        label={label}
-        accessibilityLabel={`${label} ${format.name}`}
-        size="control"
-        onPress={onPress}
-        style={styles.action}
-      />
+    function renderAction(
+      label: string,
+      icon: IconName,
+      onPress: () => void,
+    ): ReactNode {
+      return (
+        <ButtonFrame
+          accessibilityLabel={`${label} ${isolateText(format.name)}`}
+          size="control"
+          onPress={onPress}
+          style={[styles.action, !format.isPreset && styles.stretched]}
+          testID={`format-${label.toLowerCase()}`}
+        >
+          <Icon name={icon} size="sm" />
+          <ThemedText variant="actionLabel">{label}</ThemedText>
+        </ButtonFrame>
+      );
+    }
+
+    const duplicateButton = renderAction('Duplicate', 'content-copy', () =>
+      openEditor('duplicate'),
     );
-  }
-
-  return (
-    <Card testID="format-item">
-      <View>
-        <ThemedText role="heading" variant="heading">
-          {format.name}
-        </ThemedText>
-        <ThemedText color="secondary">{summarizeFormat(format)}</ThemedText>
-      </View>
-      <View style={[layout.row, styles.actions]}>
-        {format.isPreset ? (
-          <View style={[layout.row, styles.action]}>
-            <Icon name="lock-outline" size="sm" color="secondary" />
-            <ThemedText variant="caption" color="secondary">
-              Preset, read-only
+    return (
+      <Card testID="format-item">
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <ThemedText role="heading" variant="heading">
+              {format.name}
             </ThemedText>
+            {format.isPreset && (
+              <View style={styles.presetLabel}>
+                <Icon name="lock-outline" size="sm" color="secondary" />
+                <ThemedText
+                  variant="caption"
+                  color="secondary"
+                  style={layout.shrink}
+                >
+                  Preset, read-only
+                </ThemedText>
+              </View>
+            )}
           </View>
-        ) : (
-          renderAction('Edit', () => openEditor('edit'))
+          {format.isPreset && duplicateButton}
+        </View>
+        <ThemedText>{summarizeFormat(format)}</ThemedText>
+        <FormatStrip rules={format} />
+        {!format.isPreset && (
+          <View style={layout.buttonRow}>
+            {renderAction('Edit', 'pencil-outline', () => openEditor('edit'))}
+            {duplicateButton}
+            {renderAction('Delete', 'trash-can-outline', () =>
+              onDelete(format),
+            )}
+          </View>
         )}
-        {renderAction('Duplicate', () => openEditor('duplicate'))}
-        {!format.isPreset && renderAction('Delete', () => onDelete(format))}
-      </View>
-    </Card>
-  );
-}
+      </Card>
+    );
+  },
+);
 
 const styles = StyleSheet.create({
-  actions: { flexWrap: 'wrap' },
-  action: { flexGrow: 1 },
+  presetLabel: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  action: { flexDirection: 'row', gap: SPACING.xs },
+  stretched: { flexGrow: 1 },
 });

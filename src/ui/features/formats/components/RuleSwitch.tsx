@@ -1,15 +1,37 @@
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import type { FieldPathByValue } from 'react-hook-form';
-import type { RulesInput } from '@domain/format/schema';
+import type { RulesInput } from '@domain/format/rulesInput';
 import { SwitchRow } from '@ui/shared/forms/SwitchRow';
 import type { SwitchRowProps } from '@ui/shared/forms/SwitchRow';
+import { useRuleStatus } from '../hooks/useRuleStatus';
 
-interface RuleSwitchProps extends Omit<SwitchRowProps, 'value' | 'onChange'> {
+interface RuleSwitchProps extends Pick<
+  SwitchRowProps,
+  'label' | 'hint' | 'testID'
+> {
   name: FieldPathByValue<RulesInput, boolean>;
+  /** Replaces `hint` while the switch is off. */
+  offHint?: string;
 }
 
-export function RuleSwitch({ name, ...props }: RuleSwitchProps): ReactNode {
+export function RuleSwitch({
+  name,
+  hint,
+  offHint = hint,
+  ...props
+}: RuleSwitchProps): ReactNode {
   const { field } = useController({ name: `rules.${name}` });
-  return <SwitchRow value={field.value} onChange={field.onChange} {...props} />;
+  const { isApplicable, lockReason } = useRuleStatus(name);
+  return (
+    isApplicable && (
+      <SwitchRow
+        hint={field.value ? hint : offHint}
+        lockReason={lockReason}
+        value={field.value}
+        onChange={field.onChange}
+        {...props}
+      />
+    )
+  );
 }

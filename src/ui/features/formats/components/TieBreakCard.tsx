@@ -1,109 +1,95 @@
+import { useContext } from 'react';
 import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
-import type { RulesInput } from '@domain/format/schema';
+import { getExtraTimeNoun } from '@domain/format/rulesInput';
+import type { RulesInput } from '@domain/format/rulesInput';
 import {
   composeTieBreak,
   hasExtraTime,
   hasShootout,
 } from '@domain/format/tieBreak';
-import { SHOOTOUT_KICK_COUNTS } from '@domain/format/types';
-import type { TieBreak } from '@domain/format/types';
 import { Card } from '@ui/shared/components/Card';
-import { ThemedText } from '@ui/shared/components/ThemedText';
-import { ChoiceGroup } from '@ui/shared/forms/ChoiceGroup';
 import { SwitchRow } from '@ui/shared/forms/SwitchRow';
+import { useRulesSelector } from '../hooks/useRulesSelector';
+import { SettingLocksContext } from '../hooks/useRuleStatus';
 import { IntegerField } from './IntegerField';
+import { RuleChoice } from './RuleChoice';
 import { RuleSwitch } from './RuleSwitch';
+import { TieBreakChoices } from './TieBreakChoices';
 
-const TIE_BREAK_CHOICES: { value: TieBreak; label: string }[] = [
-  { value: 'none', label: 'None (draw)' },
-  { value: 'extraTime', label: 'Extra time' },
-  { value: 'pens', label: 'Shootout' },
-  { value: 'extraTimeThenPens', label: 'Extra time + shootout' },
-];
-
-const KICK_COUNT_CHOICES = SHOOTOUT_KICK_COUNTS.map(value => ({
-  value,
-  label: `${value} each`,
-}));
-
-interface TieBreakCardProps {
-  rules: RulesInput;
-  isCustom: boolean;
+function getExtraTimeUnit(rules: RulesInput): string {
+  return rules.extraTimePeriodCount === 1
+    ? 'minutes'
+    : `min per ${getExtraTimeNoun(rules)}`;
 }
 
-export function TieBreakCard({
-  rules,
-  isCustom,
-}: TieBreakCardProps): ReactNode {
-  const setTieBreak = useController({ name: 'rules.tieBreak' }).field.onChange;
-  const setKickCount = useController({ name: 'rules.shootoutKickCount' }).field
-    .onChange;
-  const withExtraTime = hasExtraTime(rules.tieBreak);
-  const withShootout = hasShootout(rules.tieBreak);
+function getKickCountHint({ shootoutKickCount }: RulesInput): string {
+  return shootoutKickCount === 1
+    ? 'Sudden death from the first round.'
+    : `${shootoutKickCount} each, then sudden death.`;
+}
+
+export function TieBreakCard({ isCustom }: { isCustom: boolean }): ReactNode {
+  const locks = useContext(SettingLocksContext);
+  const { value: tieBreak, onChange } = useController({
+    name: 'rules.tieBreak',
+  }).field;
+  const extraTimeUnit = useRulesSelector(getExtraTimeUnit);
+  const kickCountHint = useRulesSelector(getKickCountHint);
+  const withExtraTime = hasExtraTime(tieBreak);
+  const withShootout = hasShootout(tieBreak);
 
   return (
     <Card title="Tie-break" icon="scale-balance">
       {isCustom ? (
-        <ChoiceGroup
-          accessibilityLabel="Tie-break"
-          choices={TIE_BREAK_CHOICES}
-          value={rules.tieBreak}
-          onChange={setTieBreak}
-          testIDPrefix="format-tie-break"
-        />
+        <TieBreakChoices tieBreak={tieBreak} onChange={onChange} />
       ) : (
         <SwitchRow
           label="Extra time"
+          lockReason={locks.extraTime}
           value={withExtraTime}
-          onChange={isOn => setTieBreak(composeTieBreak(isOn, withShootout))}
+          onChange={isOn => onChange(composeTieBreak(isOn, withShootout))}
           testID="format-extra-time"
         />
       )}
-      {withExtraTime && (
-        <>
-          <IntegerField
-            name="etHalfMin"
-            label="Extra time"
-            unit="minutes a half"
-            testID="format-extra-time-length"
-          />
-          {!rules.hasUnlimitedSubs && (
-            <IntegerField
-              name="extraTimeSubstitutionCount"
-              label="Extra subs"
-              unit="in extra time"
-              testID="format-extra-time-subs"
-            />
-          )}
-          <RuleSwitch
-            name="goldenGoal"
-            label="Golden goal"
-            hint="The first goal in extra time wins."
-            testID="format-golden-goal"
-          />
-        </>
-      )}
+      <IntegerField
+        name="etHalfMin"
+        label="Extra time"
+        unit={extraTimeUnit}
+        testID="format-extra-time-length"
+      />
+      <RuleSwitch
+        name="goldenGoal"
+        label="Golden goal"
+        hint="The first goal in extra time wins."
+        testID="format-golden-goal"
+      />
+      <RuleChoice
+        name="extraTimePeriodCount"
+        label="Periods of extra time"
+        testIDPrefix="format-extra-time-period-count"
+      />
+      <IntegerField
+        name="extraTimeSubstitutionCount"
+        label="Extra subs"
+        unit="in extra time"
+        testID="format-extra-time-subs"
+      />
       {!isCustom && (
         <SwitchRow
           label="Penalty shootout"
+          lockReason={locks.shootout}
           value={withShootout}
-          onChange={isOn => setTieBreak(composeTieBreak(withExtraTime, isOn))}
+          onChange={isOn => onChange(composeTieBreak(withExtraTime, isOn))}
           testID="format-shootout"
         />
       )}
-      {withShootout && (
-        <>
-          <ThemedText variant="strong">Kicks before sudden death</ThemedText>
-          <ChoiceGroup
-            accessibilityLabel="Kicks before sudden death"
-            choices={KICK_COUNT_CHOICES}
-            value={rules.shootoutKickCount}
-            onChange={setKickCount}
-            testIDPrefix="format-kick-count"
-          />
-        </>
-      )}
+      <RuleChoice
+        name="shootoutKickCount"
+        label="Kicks per team"
+        hint={kickCountHint}
+        testIDPrefix="format-kick-count"
+      />
     </Card>
   );
 }

@@ -2,32 +2,40 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions } from '@react-navigation/native';
 import type { NavigationAction } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
-import type { ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import * as z from 'zod';
-import { DEFAULT_RULES } from '@domain/format/presets';
+import { createId } from '@data/store/createId';
 import {
   createCopyName,
   createFormatNameSchema,
+} from '@domain/format/formatName';
+import { DEFAULT_RULES } from '@domain/format/presets';
+import {
+  createRulesFormSchema,
   createRulesInput,
-  rulesSchema,
-} from '@domain/format/schema';
-import { Button } from '@ui/shared/components/Button';
+} from '@domain/format/rulesInput';
 import { Card } from '@ui/shared/components/Card';
 import { FormScreen } from '@ui/shared/forms/FormScreen';
 import { LabelledTextField } from '@ui/shared/forms/LabelledTextField';
+import { useSubmit } from '@ui/shared/hooks/useSubmit';
 import type { RouteProps } from '@ui/shared/navigation/routes';
-import { useStoreActions, useStoreState } from '@ui/shared/StoreContext';
+import { useSheet } from '@ui/shared/sheets/useSheet';
+import { useServices, useStoreState } from '@ui/shared/StoreContext';
 import { RulesForm } from '../components/RulesForm';
+import { RulesSummary } from '../components/RulesSummary';
 
 export function FormatEditorScreen({
   route: { params },
 }: RouteProps<'FormatEditor'>): ReactNode {
-  const { saveFormat } = useStoreActions();
+  const { store } = useServices();
   const savedFormats = useStoreState(state => state.savedFormats);
+  const sheet = useSheet<ReactElement>();
   const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
   const editedFormat = params?.mode === 'edit' ? params.source : undefined;
-  const id = editedFormat?.id;
+  const baseRules = params?.source ?? DEFAULT_RULES;
+  // One id for every attempt, since a save that failed may have been applied.
+  const [id] = useState(() => editedFormat?.id ?? createId(store.getNowMs()));
 
   const schema = useMemo(
     () =>
@@ -35,23 +43,29 @@ export function FormatEditorScreen({
         name: createFormatNameSchema(
           savedFormats.filter(format => format.id !== id),
         ).min(1, 'Enter a name for this format.'),
-        rules: rulesSchema,
+        rules: createRulesFormSchema(baseRules),
       }),
-    [id, savedFormats],
+    [baseRules, id, savedFormats],
   );
+  const [defaultValues] = useState(() => ({
+    name:
+      editedFormat?.name ??
+      (params ? createCopyName(params.source.name, savedFormats) : ''),
+    rules: createRulesInput(baseRules),
+  }));
   const form = useForm({
     resolver: zodResolver(schema),
     mode: 'onChange',
-    defaultValues: {
-      name:
-        editedFormat?.name ??
-        (params ? createCopyName(params.source.name, savedFormats) : ''),
-      rules: createRulesInput(params?.source ?? DEFAULT_RULES),
-    },
+    defaultValues,
   });
-  const submitForm = form.handleSubmit(values => {
-    saveFormat({ id, ...values }, () => setExitAction(StackActions.pop()));
-  });
+  const submitForm = useSubmit(resubmit =>
+    form.handleSubmit(({ name, rules }) =>
+      store.actions.saveFormat(
+        { id, name, isPreset: false, ...rules },
+        { resubmit, onCommit: () => setExitAction(StackActions.pop()) },
+      ),
+    )(),
+  );
 
   return (
     <FormProvider {...form}>
@@ -59,21 +73,20 @@ export function FormatEditorScreen({
         title={editedFormat ? 'Edit format' : 'New format'}
         hasUnsavedChanges={form.formState.isDirty}
         exitAction={exitAction}
-        submitButton={
-          <Button
-            label="Save format"
-            icon="check"
-            tone="primary"
-            isWrite
-            onPress={submitForm}
-            testID="format-save"
-          />
-        }
+        sheet={sheet}
+        summary={<RulesSummary />}
+        submitButton={{
+          label: 'Save format',
+          icon: 'check',
+          testID: 'format-save',
+        }}
+        onSubmit={submitForm}
       >
         <Card>
           <LabelledTextField
             name="name"
             label="Format name"
+            placeholder="League or tournament"
             testID="format-name"
           />
         </Card>

@@ -1,32 +1,32 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useLayoutEffect, useMemo, useState } from 'react';
+import { useLayoutEffect, useMemo, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 import type { UseFormReturn } from 'react-hook-form';
 import * as z from 'zod';
-import type { StartMatchCommand } from '@data/store/matchActions';
-import { PRESET_FORMATS, UNSAVED_FORMAT } from '@domain/format/presets';
+import type { StartMatchCommand } from '@data/store/setupActions';
+import { createFormatNameSchema } from '@domain/format/formatName';
+import { UNSAVED_FORMAT } from '@domain/format/presets';
 import {
-  createFormatNameSchema,
+  createRulesFormSchema,
   createRulesInput,
-  rulesSchema,
-} from '@domain/format/schema';
-import type { RulesInput } from '@domain/format/schema';
-import type { Format } from '@domain/format/types';
-import { rosterSchema, teamNameSchema } from '@domain/match/setupSchema';
-import type { PerTeam, TeamNames } from '@domain/match/types';
+  rebaseRulesInput,
+} from '@domain/format/rulesInput';
+import type { RulesInput } from '@domain/format/rulesInput';
+import type { Format } from '@domain/format/rulesSchema';
+import { useStableCallback } from '@ui/shared/hooks/useStableCallback';
 import { useStoreState } from '@ui/shared/StoreContext';
+import type { RuleEdits, SetupDraft } from '../form/setupDraft';
+import { createTeamsFormSchema, EMPTY_TEAMS_INPUT } from '../form/teamsInput';
+import type { TeamsForm } from '../form/teamsInput';
 
-export interface SetupInput extends TeamNames {
+interface SetupInput extends TeamsForm {
   rules: RulesInput;
   newFormatName: string;
-  rosters: PerTeam<string>;
 }
 
 interface SetupForm {
   form: UseFormReturn<SetupInput, unknown, StartMatchCommand>;
-  formats: Format[];
-  selectedFormat: Format;
-  selectFormat(formatId: string): void;
+  createDraft(): SetupDraft;
 }
 
 function createSetupSchema(
@@ -35,62 +35,76 @@ function createSetupSchema(
 ): z.ZodType<StartMatchCommand, SetupInput> {
   return z
     .object({
-      homeName: teamNameSchema,
-      awayName: teamNameSchema,
-      rules: rulesSchema,
+      teams: createTeamsFormSchema(),
+      rules: createRulesFormSchema(format),
       newFormatName:
-        format === UNSAVED_FORMAT
+        format.id === UNSAVED_FORMAT.id
           ? createFormatNameSchema(savedFormats)
           : z.string().overwrite(() => ''),
-      rosters: z.object({ home: rosterSchema, away: rosterSchema }),
     })
-    .transform(({ rules, ...setup }) => ({
-      ...setup,
+    .transform(({ teams, rules, newFormatName }) => ({
+      ...teams,
       formatSnapshot: { ...format, ...rules },
+      newFormatName,
     }));
 }
 
-export function useSetupForm(): SetupForm {
-  const savedFormats = useStoreState(state => state.savedFormats);
-  const lastFormatId = useStoreState(
-    state =>
-      state.match?.record.formatSnapshot.id ?? state.lastFinishedFormatId,
-  );
-  const [formatId, selectFormat] = useState(lastFormatId);
-  const formats = [...PRESET_FORMATS, ...savedFormats, UNSAVED_FORMAT];
-  const selectedFormat =
-    formats.find(({ id }) => id === formatId) ?? PRESET_FORMATS[0];
+/** Returns the rules of `format`, with what was changed for this match. */
+function getEditedRules(format: Format, ruleEdits: RuleEdits): RulesInput {
+  const rules = createRulesInput(format);
+  const edit = ruleEdits[format.id];
+  return edit ? rebaseRulesInput(edit.input, edit.base, rules) : rules;
+}
 
+/**
+ * The form's `rules` follow `format`. Changes to a format's rules are kept
+ * while another is selected, and when the format itself is edited or renamed.
+ */
+export function useSetupForm(
+  format: Format,
+  draft: SetupDraft | null,
+): SetupForm {
+  const savedFormats = useStoreState(state => state.savedFormats);
+  const [defaultValues] = useState<SetupInput>(() => ({
+    teams: draft?.teams ?? EMPTY_TEAMS_INPUT,
+    rules: getEditedRules(format, draft?.ruleEdits ?? {}),
+    newFormatName: draft?.newFormatName ?? '',
+  }));
   const form = useForm({
     resolver: useMemo(
-      () => zodResolver(createSetupSchema(selectedFormat, savedFormats)),
-      [savedFormats, selectedFormat],
+      () => zodResolver(createSetupSchema(format, savedFormats)),
+      [format, savedFormats],
     ),
     mode: 'onChange',
-    defaultValues: {
-      homeName: '',
-      awayName: '',
-      rules: createRulesInput(selectedFormat),
-      newFormatName: '',
-      rosters: { home: '', away: '' },
-    },
+    defaultValues,
   });
-
-  // Each format keeps what was entered for it while another is selected. The
-  // key is the format's content, so editing it in Formats loads the new rules.
-  const [drafts] = useState(() => new Map<string, RulesInput>());
-  const formatJson = JSON.stringify(selectedFormat);
   const { getValues, setValue, trigger } = form;
+
+  const loadedFormatRef = useRef(format);
+  const ruleEditsRef = useRef(draft?.ruleEdits);
+  const getRuleEdits = useStableCallback((): RuleEdits => ({
+    ...ruleEditsRef.current,
+    [loadedFormatRef.current.id]: {
+      input: { ...getValues('rules') },
+      base: createRulesInput(loadedFormatRef.current),
+    },
+  }));
   useLayoutEffect(() => {
-    if (drafts.size > 0) {
-      const draft = drafts.get(formatJson);
-      setValue('rules', draft ?? createRulesInput(JSON.parse(formatJson)));
+    if (format !== loadedFormatRef.current) {
+      ruleEditsRef.current = getRuleEdits();
+      loadedFormatRef.current = format;
+      setValue('rules', getEditedRules(format, ruleEditsRef.current));
       trigger('rules');
     }
-    return () => {
-      drafts.set(formatJson, { ...getValues('rules') });
-    };
-  }, [drafts, formatJson, getValues, setValue, trigger]);
+  }, [format, getRuleEdits, setValue, trigger]);
 
-  return { form, formats, selectedFormat, selectFormat };
+  return {
+    form,
+    createDraft: () => ({
+      teams: getValues('teams'),
+      formatId: format.id,
+      ruleEdits: getRuleEdits(),
+      newFormatName: getValues('newFormatName'),
+    }),
+  };
 }

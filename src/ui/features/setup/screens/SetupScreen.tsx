@@ -1,101 +1,134 @@
 import { CommonActions } from '@react-navigation/native';
-import { useState } from 'react';
-import type { ReactNode } from 'react';
+import { useRef, useState } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
+import type { StartMatchCommand } from '@data/store/setupActions';
 import { UNSAVED_FORMAT } from '@domain/format/presets';
-import { summarizeFormat } from '@domain/format/summary';
-import { TEAMS } from '@domain/match/teams';
+import { isViolation } from '@domain/match/events/MatchChange';
+import { TEAMS } from '@domain/team/teams';
 import { RulesForm } from '@ui/features/formats';
-import { Button } from '@ui/shared/components/Button';
+import { LiveMatchQuestionStep } from '@ui/features/home';
 import { Card } from '@ui/shared/components/Card';
 import { ThemedText } from '@ui/shared/components/ThemedText';
-import { ChoiceGroup } from '@ui/shared/forms/ChoiceGroup';
+import { DeferredContent } from '@ui/shared/forms/DeferredContent';
 import { FormScreen } from '@ui/shared/forms/FormScreen';
 import { LabelledTextField } from '@ui/shared/forms/LabelledTextField';
-import { SIDE_LABELS } from '@ui/shared/match/resultText';
+import { useSubmit } from '@ui/shared/hooks/useSubmit';
 import type { RouteProps } from '@ui/shared/navigation/routes';
+import { useSheet } from '@ui/shared/sheets/useSheet';
 import { useStoreActions } from '@ui/shared/StoreContext';
-import { RostersCard } from '../components/RostersCard';
+import { layout } from '@ui/shared/theme';
+import { FormatCard } from '../components/FormatCard';
+import { TeamCard } from '../components/TeamCard';
+import { setupDraftSchema } from '../form/setupDraft';
+import { useDraftStorage } from '../hooks/useDraftStorage';
+import { useFormatSelection } from '../hooks/useFormatSelection';
 import { useSetupForm } from '../hooks/useSetupForm';
 
-// A reset, because a retried kick-off can commit while Formats covers Setup.
+// A reset, so that Back from the match never leads to Setup.
 const OPEN_LIVE_MATCH = CommonActions.reset({
   routes: [{ name: 'Home' }, { name: 'LiveMatch' }],
 });
 
-export function SetupScreen({ navigation }: RouteProps<'Setup'>): ReactNode {
-  const { startMatch } = useStoreActions();
-  const { form, formats, selectedFormat, selectFormat } = useSetupForm();
-  const [hasStarted, setHasStarted] = useState(false);
-  const isCustom = selectedFormat === UNSAVED_FORMAT;
-  const submitForm = form.handleSubmit(command => {
-    startMatch(command, () => setHasStarted(true));
+export function SetupScreen({ route }: RouteProps<'Setup'>): ReactNode {
+  const { loadSetupDraft, loadSetupSuggestions, startMatch } =
+    useStoreActions();
+  const [suggestions] = useState(loadSetupSuggestions);
+  const [draft] = useState(() => loadSetupDraft(setupDraftSchema));
+  const selection = useFormatSelection(
+    draft?.formatId ?? suggestions.lastFormatId,
+    suggestions.lastCustomRules,
+  );
+  const formatId = selection.selectedFormat.id;
+  const [initialFormatId] = useState(formatId);
+  const isCustom = formatId === UNSAVED_FORMAT.id;
+
+  const { form, createDraft } = useSetupForm(selection.selectedFormat, draft);
+  const { isDirty } = form.formState;
+  const { hasStoredDraft, deleteDraft } = useDraftStorage({
+    isRestored: draft !== null,
+    hasChanges: isDirty || formatId !== initialFormatId,
+    createDraft,
   });
+
+  const sheet = useSheet<ReactElement>();
+  const [hasStarted, setHasStarted] = useState(false);
+  const discardedMatchIdRef = useRef(route.params?.discardedMatchId);
+
+  function kickOffMatch(
+    command: StartMatchCommand,
+    resubmit: () => void,
+  ): void {
+    function resumeKickOff(discardedMatchId?: string): void {
+      discardedMatchIdRef.current = discardedMatchId;
+      sheet.closeSheet();
+      resubmit();
+    }
+
+    const result = startMatch(
+      { ...command, discardedMatchId: discardedMatchIdRef.current },
+      { resubmit, onCommit: () => setHasStarted(true) },
+    );
+    if (isViolation(result)) {
+      sheet.showStep(
+        <LiveMatchQuestionStep
+          onDiscard={resumeKickOff}
+          onFinished={resumeKickOff}
+        />,
+      );
+    }
+  }
+
+  const submitForm = useSubmit(resubmit =>
+    form.handleSubmit(command => kickOffMatch(command, resubmit))(),
+  );
 
   return (
     <FormProvider {...form}>
       <FormScreen
         title="New match"
-        hasUnsavedChanges={Object.keys(form.formState.dirtyFields).length > 0}
+        hasUnsavedChanges={isDirty || hasStoredDraft}
+        onDiscard={deleteDraft}
         exitAction={hasStarted ? OPEN_LIVE_MATCH : null}
-        submitButton={
-          <Button
-            label="Kick off"
-            icon="whistle"
-            tone="primary"
-            isWrite
-            onPress={submitForm}
-            testID="setup-kick-off"
-          />
-        }
+        sheet={sheet}
+        submitButton={{
+          label: 'Kick off',
+          icon: 'whistle',
+          testID: 'setup-kick-off',
+        }}
+        onSubmit={submitForm}
       >
-        <Card title="Teams" icon="shield-half-full">
-          {TEAMS.map(team => (
-            <LabelledTextField
-              key={team}
-              name={`${team}Name`}
-              label={`${SIDE_LABELS[team]} team`}
-              testID={`setup-${team}-name`}
-            />
-          ))}
-        </Card>
-        <Card title="Format" icon="soccer-field">
-          <ChoiceGroup
-            accessibilityLabel="Format"
-            choices={formats.map(({ id, name }) => ({
-              value: id,
-              label: name,
-            }))}
-            value={selectedFormat.id}
-            onChange={selectFormat}
-            testIDPrefix="setup-format"
+        {TEAMS.map(team => (
+          <TeamCard
+            key={team}
+            team={team}
+            recentTeams={suggestions.recentTeams}
           />
-          <ThemedText color="secondary">
+        ))}
+        <FormatCard {...selection} />
+        <DeferredContent>
+          <ThemedText
+            variant="caption"
+            color="secondary"
+            style={layout.centeredText}
+          >
             {isCustom
               ? 'Set your own rules below.'
-              : `${summarizeFormat(selectedFormat)}. Changes below apply to this match only.`}
+              : 'Changes below apply to this match only.'}
           </ThemedText>
-          <Button
-            label="Manage formats"
-            icon="tune-variant"
-            tone="raised"
-            size="control"
-            onPress={() => navigation.navigate('Formats')}
-            testID="setup-formats"
-          />
-        </Card>
-        <RulesForm isCustom={isCustom} />
-        {isCustom && (
-          <Card>
-            <LabelledTextField
-              name="newFormatName"
-              label="Save this format as"
-              hint="Leave it empty to play this format once."
-              testID="setup-new-format-name"
-            />
-          </Card>
-        )}
-        <RostersCard />
+          <RulesForm isCustom={isCustom} />
+          {isCustom && (
+            <Card>
+              <LabelledTextField
+                name="newFormatName"
+                label="Save this format as"
+                hint="Leave it empty to play this format once."
+                placeholder="Format name (optional)"
+                testID="setup-new-format-name"
+              />
+            </Card>
+          )}
+        </DeferredContent>
       </FormScreen>
     </FormProvider>
   );

@@ -1,0 +1,67 @@
+import * as z from 'zod';
+import { formatRoster, MAX_ROSTER_TEXT_LENGTH } from '@domain/team/roster';
+
+export const rosterInputSchema = z.object({
+  text: z.string(),
+  /** True if the user chose the parser's `alternativePlayers`. */
+  usesAlternative: z.boolean(),
+  /** The keys of the preview entries that the user moved to the other group. */
+  movedKeys: z.array(z.string()),
+  /** The text as a recent team supplied it, or null if none did. */
+  restoredText: z.string().nullable(),
+});
+
+/** A roster as a form holds it: the text, and corrections to its preview. */
+export type RosterInput = z.output<typeof rosterInputSchema>;
+
+export const EMPTY_ROSTER_INPUT: RosterInput = {
+  text: '',
+  usesAlternative: false,
+  movedKeys: [],
+  restoredText: null,
+};
+
+export function createRosterInput(players: readonly string[]): RosterInput {
+  return { ...EMPTY_ROSTER_INPUT, text: formatRoster(players) };
+}
+
+/** True if the two texts share over half of `previous`, at their two ends. */
+function isPartialEdit(previous: string, next: string): boolean {
+  const maxLength = Math.min(previous.length, next.length);
+  let prefixLength = 0;
+  while (
+    prefixLength < maxLength &&
+    previous[prefixLength] === next[prefixLength]
+  ) {
+    prefixLength += 1;
+  }
+  let suffixLength = 0;
+  while (
+    prefixLength + suffixLength < maxLength &&
+    previous.at(-1 - suffixLength) === next.at(-1 - suffixLength)
+  ) {
+    suffixLength += 1;
+  }
+  return prefixLength + suffixLength > previous.length / 2;
+}
+
+/**
+ * Corrections survive an edit of the text, and not its replacement. Text that
+ * is too long is cut to the shortest length that is still refused.
+ */
+export function setRosterText(input: RosterInput, text: string): RosterInput {
+  return {
+    ...(isPartialEdit(input.text, text) ? input : EMPTY_ROSTER_INPUT),
+    text: text.slice(0, MAX_ROSTER_TEXT_LENGTH + 1),
+  };
+}
+
+export function moveRosterEntry(input: RosterInput, key: string): RosterInput {
+  const { movedKeys } = input;
+  return {
+    ...input,
+    movedKeys: movedKeys.includes(key)
+      ? movedKeys.filter(movedKey => movedKey !== key)
+      : [...movedKeys, key],
+  };
+}

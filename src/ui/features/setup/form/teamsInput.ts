@@ -1,0 +1,113 @@
+import * as z from 'zod';
+import type { MatchSetup } from '@domain/match/types';
+import { getDefaultKitColors, KIT_COLORS } from '@domain/team/kitColors';
+import { findRosterError, findRosterTextError } from '@domain/team/roster';
+import { teamNameSchema } from '@domain/team/teamNameSchema';
+import { mapTeams } from '@domain/team/teams';
+import type { TeamNames } from '@domain/team/teams';
+import { getNameKey } from '@domain/text';
+import { resolveRoster } from './resolveRoster';
+import {
+  createRosterInput,
+  EMPTY_ROSTER_INPUT,
+  rosterInputSchema,
+} from './rosterInput';
+import type { RosterInput } from './rosterInput';
+
+export type TeamsSetup = Omit<MatchSetup, 'formatSnapshot'>;
+
+/** Checks the shape of a `TeamsInput`, and not its text. */
+export const teamsInputSchema = z.object({
+  names: z.object({ homeName: z.string(), awayName: z.string() }),
+  /** Null leaves a team's colour to follow its name. */
+  chosenColors: z.object(mapTeams(() => z.enum(KIT_COLORS).nullable())),
+  rosters: z.object(mapTeams(() => rosterInputSchema)),
+});
+
+export type TeamsInput = z.output<typeof teamsInputSchema>;
+
+/** The part of a form that the team cards edit. */
+export interface TeamsForm {
+  teams: TeamsInput;
+}
+
+export const EMPTY_TEAMS_INPUT: TeamsInput = {
+  names: { homeName: '', awayName: '' },
+  chosenColors: mapTeams(() => null),
+  rosters: mapTeams(() => EMPTY_ROSTER_INPUT),
+};
+
+export function createTeamsInput({
+  homeName,
+  awayName,
+  kitColors,
+  rosters,
+}: TeamsSetup): TeamsInput {
+  return {
+    names: { homeName, awayName },
+    chosenColors: kitColors,
+    rosters: mapTeams(team => createRosterInput(rosters[team])),
+  };
+}
+
+function createNameSchema(storedName?: string): z.ZodType<string, string> {
+  return storedName === undefined
+    ? teamNameSchema
+    : z.literal(storedName).or(teamNameSchema);
+}
+
+function createNamesSchema(
+  stored?: TeamNames,
+): z.ZodType<TeamNames, TeamNames> {
+  return z
+    .object({
+      homeName: createNameSchema(stored?.homeName),
+      awayName: createNameSchema(stored?.awayName),
+    })
+    .refine(
+      ({ homeName, awayName }) =>
+        getNameKey(homeName) !== getNameKey(awayName) ||
+        (homeName === stored?.homeName && awayName === stored.awayName),
+      { path: ['awayName'], message: 'Give the two teams different names.' },
+    );
+}
+
+function createRosterSchema(
+  storedPlayers: readonly string[] = [],
+): z.ZodType<string[], RosterInput> {
+  return rosterInputSchema.transform((input, context) => {
+    const players = resolveRoster(input).players.map(({ label }) => label);
+    const isUnchanged =
+      players.length === storedPlayers.length &&
+      players.every((label, index) => label === storedPlayers[index]);
+    const message =
+      findRosterTextError(input.text) ??
+      (isUnchanged ? null : findRosterError(players));
+    if (message !== null) {
+      context.addIssue({ code: 'custom', message });
+    }
+    return players;
+  });
+}
+
+/**
+ * Returns the schema that converts form input to a match's teams. Values equal
+ * to those in `stored` always pass, since schema version 1 had fewer checks.
+ */
+export function createTeamsFormSchema(
+  stored?: TeamsSetup,
+): z.ZodType<TeamsSetup, TeamsInput> {
+  return z
+    .object({
+      names: createNamesSchema(stored),
+      chosenColors: teamsInputSchema.shape.chosenColors,
+      rosters: z.object(
+        mapTeams(team => createRosterSchema(stored?.rosters[team])),
+      ),
+    })
+    .transform(({ names, chosenColors, rosters }) => ({
+      ...names,
+      kitColors: getDefaultKitColors(names, chosenColors),
+      rosters,
+    }));
+}
