@@ -1,6 +1,6 @@
 import { splitLines } from './lines';
-import { readList } from './list/readList';
-import { readTable } from './table/readTable';
+import { readList } from './readList';
+import { readTable } from './readTable';
 import type { ParsedRoster } from './types';
 
 /**
