@@ -15,8 +15,4 @@ module.exports = {
       },
     ],
   ],
-  env: {
-    // Jest runs CommonJS, where import() must become require().
-    test: { plugins: ['@babel/plugin-transform-dynamic-import'] },
-  },
 };

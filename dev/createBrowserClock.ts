@@ -1,18 +1,33 @@
-import type { Clock } from '@data/Services';
-import { MINUTE_MS } from '@domain/match/clock';
+import type { Clock } from '@data/clock/Clock';
+import { MINUTE_MS } from '@domain/duration';
 import { emitForegroundEvent } from './panel';
 
-const OFFSET_STORAGE_KEY = 'clockOffsetMs';
-
-/** Returns system time plus the panel's offset, which survives a reload. */
-export function createBrowserClock(): Clock {
-  let offsetMs = Number(localStorage.getItem(OFFSET_STORAGE_KEY));
-  document.querySelectorAll<HTMLElement>('[data-minutes]').forEach(button =>
+/**
+ * Returns the getter of an offset that survives a reload. Each panel button
+ * with `attribute` adds that many minutes to it.
+ */
+function createOffset(attribute: string, storageKey: string): () => number {
+  let offsetMs = Number(localStorage.getItem(storageKey));
+  document.querySelectorAll(`[${attribute}]`).forEach(button =>
     button.addEventListener('click', () => {
-      offsetMs += Number(button.dataset.minutes) * MINUTE_MS;
-      localStorage.setItem(OFFSET_STORAGE_KEY, String(offsetMs));
+      offsetMs += Number(button.getAttribute(attribute)) * MINUTE_MS;
+      localStorage.setItem(storageKey, String(offsetMs));
       emitForegroundEvent();
     }),
   );
-  return { getNowMs: () => Date.now() + offsetMs };
+  return () => offsetMs;
+}
+
+/** Returns system time plus the panel's offsets, as a phone that never reboots. */
+export function createBrowserClock(): Clock {
+  const getPassedMs = createOffset('data-minutes', 'clockOffsetMs');
+  const getWallOffsetMs = createOffset(
+    'data-wall-clock-minutes',
+    'wallClockOffsetMs',
+  );
+  const getUptimeMs = (): number => Date.now() + getPassedMs();
+  return {
+    getUptimeMs,
+    getWallTimeMs: () => getUptimeMs() + getWallOffsetMs(),
+  };
 }

@@ -3,7 +3,7 @@ import type {
   PermissionName,
   ScheduledAlert,
 } from '@data/notifications/Notifier';
-import type { Clock } from '@data/Services';
+import type { Clock } from '@data/clock/Clock';
 import { emitForegroundEvent, getCheckbox } from './panel';
 
 const POLL_INTERVAL_MS = 250;
@@ -33,7 +33,7 @@ export function createBrowserNotifier(clock: Clock): Notifier {
   // Polled, because the panel can move `clock` without moving browser timers.
   setInterval(() => {
     for (const alert of pendingAlerts.values()) {
-      if (clock.getNowMs() >= alert.firesAtMs) {
+      if (clock.getWallTimeMs() >= alert.firesAtMs) {
         pendingAlerts.delete(alert.id);
         if (!denialCheckboxes.notifications.checked) {
           showAlert(alert);

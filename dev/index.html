@@ -12,10 +12,15 @@
       <h2>Preview controls</h2>
       <p>The browser stands in for the phone’s storage, clock and alerts.</p>
       <fieldset>
-        <legend>Advance the clock</legend>
+        <legend>Let time pass</legend>
         <button data-minutes="1">+1 min</button>
         <button data-minutes="5">+5 min</button>
         <button data-minutes="20">+20 min</button>
+      </fieldset>
+      <fieldset>
+        <legend>Change only the phone time</legend>
+        <button data-wall-clock-minutes="-60">−1 h</button>
+        <button data-wall-clock-minutes="60">+1 h</button>
       </fieldset>
       <label
         ><input type="checkbox" id="fail-write" /> Fail the next write</label
@@ -29,6 +34,8 @@
         alarms</label
       >
       <p>Last vibration: <output id="vibration">none</output></p>
+      <p>Screen kept on: <output id="wake-lock">no</output></p>
+      <p>Clipboard: <output id="clipboard">empty</output></p>
     </aside>
     <script type="module" src="./main.tsx"></script>
   </body>

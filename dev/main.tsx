@@ -7,12 +7,6 @@ import { createWasmSqlConnection } from './createWasmSqlConnection';
 import { getCheckbox, getPageElement } from './panel';
 import './preview.css';
 
-// A phone bundle holds every module, whereas the dev server sends them on
-// demand. Loading the lazy screens now lets the preview work offline too.
-if (import.meta.env.DEV) {
-  await import('@ui/features/setup');
-}
-
 const clock = createBrowserClock();
 const services: Services = {
   clock,
@@ -21,6 +15,17 @@ const services: Services = {
   haptics: {
     vibrate(pattern) {
       getPageElement('vibration').textContent = `${pattern} ms`;
+    },
+  },
+  clipboard: {
+    setString(text) {
+      getPageElement('clipboard').textContent = text;
+      navigator.clipboard.writeText(text).catch(console.warn);
+    },
+  },
+  wakeLock: {
+    setEnabled(isEnabled) {
+      getPageElement('wake-lock').textContent = isEnabled ? 'yes' : 'no';
     },
   },
 };

@@ -48,6 +48,13 @@ body {
   margin: 0;
 }
 
+#clipboard {
+  display: block;
+  max-height: 30dvh;
+  overflow: auto;
+  white-space: pre-wrap;
+}
+
 .notification {
   position: fixed;
   top: 8px;

@@ -32,7 +32,6 @@ export default defineConfig(({ mode }) => ({
     outDir: '../build/preview',
     emptyOutDir: true,
     chunkSizeWarningLimit: 2000,
-    // One file whose lazy modules are evaluated on first use, as with Metro.
-    rolldownOptions: { moduleTypes, output: { codeSplitting: false } },
+    rolldownOptions: { moduleTypes },
   },
 }));

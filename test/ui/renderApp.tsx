@@ -2,7 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
 import { App } from '@ui/app/App';
-import { TAP_GUARD_MS } from '@ui/shared/hooks/useTapGuard';
+import { TICK_INTERVAL_MS } from '@ui/shared/hooks/useClockTick';
 import type { MatchDriver } from '../createMatchDriver';
 
 type Target = string | ReactTestInstance;
@@ -12,11 +12,9 @@ beforeEach(() => {
   jest.clearAllMocks();
 });
 
-/** Runs lazy imports, a sheet's animation, navigation and the tap guard. */
+/** Runs a sheet's animation, navigation and one clock tick. */
 export async function flushUpdates() {
-  for (let stage = 0; stage < 3; stage += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(TAP_GUARD_MS));
-  }
+  await act(() => jest.advanceTimersByTimeAsync(TICK_INTERVAL_MS));
 }
 
 /** Launches the app on the database and the fakes of `driver`. */
@@ -63,10 +61,10 @@ export async function advanceClock(
   await flushUpdates();
 }
 
-/** Reports a return to the foreground, without running any timer. */
-export async function emitForegroundEvent() {
+/** Reports a change of `AppState`, without running any timer. */
+export async function emitAppState(status: 'active' | 'background') {
   const { calls } = jest.mocked(AppState.addEventListener).mock;
-  await act(async () => calls.forEach(([, listener]) => listener('active')));
+  await act(async () => calls.forEach(([, listener]) => listener(status)));
 }
 
 export function expectText(testID: string, expected: string | RegExp) {

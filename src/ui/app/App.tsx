@@ -9,8 +9,9 @@ import {
   LIGHT_PALETTE,
   ThemeContext,
 } from '@ui/shared/theme';
+import { DoubleTapNotice } from './DoubleTapNotice';
 import { ErrorBoundary } from './ErrorBoundary';
-import { MatchFeedback } from './MatchFeedback';
+import { MatchEffects } from './MatchEffects';
 import { Navigator } from './Navigator';
 import { StoreProvider } from './StoreProvider';
 import { Toasts } from './Toasts';
@@ -25,7 +26,7 @@ export function App({ services }: { services: Services }): ReactNode {
           <KeyboardAvoidingView behavior="padding" style={layout.fill}>
             <ErrorBoundary>
               <StoreProvider services={services}>
-                <MatchFeedback />
+                <MatchEffects />
                 <Toasts />
                 {/* Measures again, since a save error or the keyboard can take over an inset. */}
                 <SafeAreaProvider>
@@ -33,6 +34,7 @@ export function App({ services }: { services: Services }): ReactNode {
                 </SafeAreaProvider>
               </StoreProvider>
             </ErrorBoundary>
+            <DoubleTapNotice />
           </KeyboardAvoidingView>
         </SafeAreaProvider>
       </GestureHandlerRootView>

@@ -1,50 +1,26 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import type { Theme } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { lazy, useDeferredValue } from 'react';
-import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
+import type { ReactNode } from 'react';
+import { FormatEditorScreen, FormatsScreen } from '@ui/features/formats';
 import { FullTimeScreen, PastMatchScreen } from '@ui/features/fullTime';
 import { HistoryScreen } from '@ui/features/history';
 import { HomeScreen } from '@ui/features/home';
 import { LiveMatchScreen } from '@ui/features/liveMatch';
+import { EditMatchScreen, SetupScreen } from '@ui/features/setup';
 import { ShootoutScreen } from '@ui/features/shootout';
-import { TapScopeContext } from '@ui/shared/hooks/useTapGuard';
 import type { RouteParams } from '@ui/shared/navigation/routes';
 import { usePalette } from '@ui/shared/theme';
 
-// The forms load on first use, so resuming a match evaluates neither zod nor
-// react-hook-form.
-const SetupScreen = lazy(async () => ({
-  default: (await import('@ui/features/setup')).SetupScreen,
-}));
-const FormatsScreen = lazy(async () => ({
-  default: (await import('@ui/features/formats')).FormatsScreen,
-}));
-const FormatEditorScreen = lazy(async () => ({
-  default: (await import('@ui/features/formats')).FormatEditorScreen,
-}));
-
-// A deferred render commits as soon as its module has loaded, whereas React
-// keeps a Suspense fallback for at least 300 ms.
-function DeferredScreen({ children }: PropsWithChildren): ReactNode {
-  return useDeferredValue(children, null);
-}
-
-interface LayoutProps {
-  route: { key: string };
-  children: ReactElement;
-}
-
-function renderLayout({ route, children }: LayoutProps): ReactElement {
-  return <TapScopeContext value={route.key}>{children}</TapScopeContext>;
-}
-
-function renderLazyLayout(props: LayoutProps): ReactElement {
-  return <DeferredScreen>{renderLayout(props)}</DeferredScreen>;
-}
+// On iOS 26 the back swipe would start anywhere, and fight History's swipe.
+const SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
 
 const Stack = createNativeStackNavigator<RouteParams>();
 
+/**
+ * Metro moves each import to where it is used, so a feature is evaluated when
+ * its `getComponent` first runs. Resuming a match loads no form code.
+ */
 export function Navigator(): ReactNode {
   const palette = usePalette();
   const theme: Theme = {
@@ -54,21 +30,20 @@ export function Navigator(): ReactNode {
   };
   return (
     <NavigationContainer theme={theme} documentTitle={{ enabled: false }}>
-      <Stack.Navigator
-        screenLayout={renderLayout}
-        screenOptions={{ headerShown: false }}
-      >
+      <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
         <Stack.Screen name="Home" component={HomeScreen} />
-        <Stack.Screen name="LiveMatch" component={LiveMatchScreen} />
-        <Stack.Screen name="Shootout" component={ShootoutScreen} />
-        <Stack.Screen name="FullTime" component={FullTimeScreen} />
-        <Stack.Screen name="History" component={HistoryScreen} />
-        <Stack.Screen name="PastMatch" component={PastMatchScreen} />
-        <Stack.Group screenLayout={renderLazyLayout}>
-          <Stack.Screen name="Setup" component={SetupScreen} />
-          <Stack.Screen name="Formats" component={FormatsScreen} />
-          <Stack.Screen name="FormatEditor" component={FormatEditorScreen} />
-        </Stack.Group>
+        <Stack.Screen name="LiveMatch" getComponent={() => LiveMatchScreen} />
+        <Stack.Screen name="Shootout" getComponent={() => ShootoutScreen} />
+        <Stack.Screen name="FullTime" getComponent={() => FullTimeScreen} />
+        <Stack.Screen name="History" getComponent={() => HistoryScreen} />
+        <Stack.Screen name="PastMatch" getComponent={() => PastMatchScreen} />
+        <Stack.Screen name="Setup" getComponent={() => SetupScreen} />
+        <Stack.Screen name="EditMatch" getComponent={() => EditMatchScreen} />
+        <Stack.Screen name="Formats" getComponent={() => FormatsScreen} />
+        <Stack.Screen
+          name="FormatEditor"
+          getComponent={() => FormatEditorScreen}
+        />
       </Stack.Navigator>
     </NavigationContainer>
   );

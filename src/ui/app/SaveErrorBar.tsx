@@ -29,8 +29,8 @@ export function SaveErrorBar({
     () => ({
       title: 'Not saved',
       description: isDiskFullError(failedWrite.error)
-        ? 'Storage is full. Free some space.'
-        : 'The phone could not store that.',
+        ? `${failedWrite.description}. Storage is full. Free some space.`
+        : failedWrite.description,
       tone: 'red',
     }),
     [failedWrite],

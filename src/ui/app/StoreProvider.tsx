@@ -4,6 +4,7 @@ import { AppState } from 'react-native';
 import { useStore } from 'zustand';
 import type { Services } from '@data/Services';
 import { createMatchStore } from '@data/store/createMatchStore';
+import { selectIsWriteLocked } from '@data/store/selectors';
 import { StoreContext, WriteLockContext } from '@ui/shared/StoreContext';
 
 interface StoreProviderProps {
@@ -22,11 +23,12 @@ export function StoreProvider({
   }));
   const { store } = context;
   const fatalError = useStore(store, state => state.fatalError);
-  const isWriteLocked = useStore(store, state => state.failedWrite !== null);
+  const isWriteLocked = useStore(store, selectIsWriteLocked);
 
   useEffect(() => {
     store.actions.refreshAlerts();
     const subscription = AppState.addEventListener('change', status => {
+      store.actions.sampleClock();
       if (status === 'active') {
         store.actions.refreshAlerts();
       }

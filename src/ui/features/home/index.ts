@@ -1,1 +1,2 @@
+export { LiveMatchQuestionStep } from './components/LiveMatchQuestionStep';
 export { HomeScreen } from './screens/HomeScreen';

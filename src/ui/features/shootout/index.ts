@@ -1,1 +1,2 @@
+export { EditableKickBoard, KickBoard } from './components/KickBoard';
 export { ShootoutScreen } from './screens/ShootoutScreen';

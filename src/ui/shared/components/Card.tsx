@@ -10,11 +10,14 @@ import { ThemedText } from './ThemedText';
 interface CardProps extends Omit<ViewProps, 'style'> {
   title?: string;
   icon?: IconName;
+  /** A control at the end of the title row. */
+  action?: ReactNode;
 }
 
 export function Card({
   title,
   icon,
+  action,
   children,
   ...props
 }: CardProps): ReactNode {
@@ -23,9 +26,10 @@ export function Card({
       {title !== undefined && (
         <View style={layout.row}>
           {icon && <Icon name={icon} color="accent" />}
-          <ThemedText role="heading" variant="label">
+          <ThemedText role="heading" variant="label" style={layout.fill}>
             {title}
           </ThemedText>
+          {action}
         </View>
       )}
       {children}
@@ -35,7 +39,7 @@ export function Card({
 
 const styles = StyleSheet.create({
   card: {
-    gap: SPACING.md,
+    gap: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADII.card,
     borderWidth: BORDER_WIDTHS.thin,

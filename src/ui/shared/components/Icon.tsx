@@ -1,7 +1,6 @@
 import { MaterialDesignIcons } from '@react-native-vector-icons/material-design-icons/static';
 import { memo } from 'react';
 import type { ComponentProps, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
 import { ICON_SIZES, useContentColor } from '../theme';
 import type { TextColorName } from '../theme';
 
@@ -22,13 +21,7 @@ export const Icon = memo(
         name={name}
         size={ICON_SIZES[size]}
         color={useContentColor(color).color}
-        style={name === 'card' && styles.upright}
       />
     );
   },
 );
-
-const styles = StyleSheet.create({
-  // The font's card glyph is landscape, and a referee's card is portrait.
-  upright: { transform: [{ rotate: '100deg' }] },
-});

@@ -1,20 +1,25 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import {
-  SHEET_SCOPE,
-  TapScopeContext,
-  useGuardOnChange,
-} from '../hooks/useTapGuard';
+import { useStackNavigation } from '../navigation/routes';
 import { Sheet } from '../sheets/Sheet';
 import type { SheetController } from '../sheets/useSheet';
-import { BORDER_WIDTHS, defineThemedStyles, layout, SPACING } from '../theme';
+import {
+  BORDER_WIDTHS,
+  defineThemedStyles,
+  FIXED_REGION_MAX_SCALE,
+  layout,
+  MaxTextScaleContext,
+  SPACING,
+} from '../theme';
 
 export interface ScreenProps<Step> {
   /** Stays fixed above the bottom safe area. */
   footer?: ReactNode;
   sheet: SheetController<Step>;
+  /** By default the sheet rests on the footer, which stays usable. */
+  isFooterCovered?: boolean;
   renderSheetStep: (step: Step) => ReactNode;
   children: ReactNode;
 }
@@ -22,24 +27,50 @@ export interface ScreenProps<Step> {
 /** The full-screen root of every route: safe area, footer and one sheet. */
 export function Screen<Step>({
   footer,
-  sheet,
+  sheet: { step, closeSheet },
+  isFooterCovered = false,
   renderSheetStep,
   children,
 }: ScreenProps<Step>): ReactNode {
   const styles = useStyles();
-  useGuardOnChange(useIsFocused());
+  const navigation = useStackNavigation();
+  const [footerHeight, setFooterHeight] = useState(0);
+  useEffect(
+    () => navigation.addListener('blur', closeSheet),
+    [closeSheet, navigation],
+  );
+
+  // Fabric re-parents the children of a flattened view that gains aria-hidden.
   return (
     <View style={styles.root}>
-      <View aria-hidden={sheet.isOpen} style={layout.fill}>
-        <SafeAreaView style={layout.fill}>
+      <SafeAreaView style={layout.fill}>
+        <View
+          collapsable={false}
+          aria-hidden={step !== null}
+          style={styles.root}
+        >
           {children}
-          {footer && <View style={styles.footer}>{footer}</View>}
-        </SafeAreaView>
-      </View>
-      {sheet.step !== null && (
-        <TapScopeContext value={SHEET_SCOPE}>
-          <Sheet controller={sheet}>{renderSheetStep(sheet.step)}</Sheet>
-        </TapScopeContext>
+        </View>
+        {footer && (
+          <View
+            collapsable={false}
+            aria-hidden={isFooterCovered}
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footer}
+          >
+            <MaxTextScaleContext value={FIXED_REGION_MAX_SCALE}>
+              {footer}
+            </MaxTextScaleContext>
+          </View>
+        )}
+      </SafeAreaView>
+      {step !== null && (
+        <Sheet
+          footerHeight={isFooterCovered ? 0 : footerHeight}
+          onClose={closeSheet}
+        >
+          {renderSheetStep(step)}
+        </Sheet>
       )}
     </View>
   );
@@ -49,8 +80,7 @@ const useStyles = defineThemedStyles(palette => ({
   root: { flex: 1, overflow: 'hidden' },
   footer: {
     gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingVertical: SPACING.md,
+    padding: SPACING.sm,
     borderTopWidth: BORDER_WIDTHS.thin,
     borderColor: palette.divider,
   },

@@ -1,9 +1,14 @@
 import { useContext, useId } from 'react';
 import type { ReactNode } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
-import type { Role, StyleProp, ViewStyle } from 'react-native';
-import { guardTaps, useIsGuarded } from '../hooks/useTapGuard';
+import type {
+  GestureResponderEvent,
+  Role,
+  StyleProp,
+  ViewStyle,
+} from 'react-native';
 import { WriteLockContext } from '../StoreContext';
+import { acceptPress, getTouchPoint } from '../tapGuard';
 import {
   ContentColorContext,
   PRESSED_OPACITY,
@@ -19,10 +24,14 @@ export interface TappableProps {
   onLongPress?: () => void;
   tone?: ToneName;
   isDisabled?: boolean;
-  /** Marks a control that writes: a failed write or its own tap disables it. */
+  /** Marks a control that writes, so that a failed match write disables it. */
   isWrite?: boolean;
   isChecked?: boolean;
   isExpanded?: boolean;
+  /** How soon a second press of this control counts. */
+  repeatIntervalMs?: number;
+  /** Controls that share it are one control to the tap guard. */
+  groupId?: string;
   style?: StyleProp<ViewStyle>;
   testID?: string;
   children: ReactNode;
@@ -37,20 +46,22 @@ export function Tappable({
   isWrite = false,
   isChecked,
   isExpanded,
+  repeatIntervalMs,
+  groupId,
   style,
   ...props
 }: TappableProps): ReactNode {
   const controlId = useId();
-  const isGuarded = useIsGuarded(controlId);
   const isUnavailable = (useContext(WriteLockContext) && isWrite) || isDisabled;
   const { surface, content } =
     usePalette().tones[isUnavailable ? 'disabled' : tone];
 
-  function handlePress(): void {
-    if (isWrite) {
-      guardTaps(controlId);
+  function handlePress(event?: GestureResponderEvent): void {
+    if (
+      acceptPress(getTouchPoint(event), groupId ?? controlId, repeatIntervalMs)
+    ) {
+      onPress?.();
     }
-    onPress?.();
   }
 
   return (
@@ -59,8 +70,10 @@ export function Tappable({
         aria-label={accessibilityLabel}
         aria-checked={isChecked}
         aria-expanded={isExpanded}
-        disabled={isUnavailable || isGuarded}
+        disabled={isUnavailable}
         onPress={handlePress}
+        // Without it, VoiceOver sends a touch, which the guard could ignore.
+        onAccessibilityTap={isUnavailable ? undefined : handlePress}
         style={({ pressed }) => [
           styles.base,
           surface,

@@ -1,6 +1,7 @@
 import type { ReactNode, Ref } from 'react';
-import { TextInput } from 'react-native';
+import { Keyboard, TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
+import { useTouchGuard } from '../hooks/useTouchGuard';
 import {
   BORDER_WIDTHS,
   defineThemedStyles,
@@ -25,6 +26,7 @@ export function TextField({
   ...props
 }: TextFieldProps): ReactNode {
   const styles = useStyles();
+  const { captureTouch, acceptTouch } = useTouchGuard(0);
   return (
     <TextInput
       aria-label={accessibilityLabel}
@@ -32,6 +34,8 @@ export function TextField({
       autoCorrect={false}
       maxFontSizeMultiplier={useMaxTextScale('body')}
       placeholderTextColor={usePalette().text.secondary.color}
+      onStartShouldSetResponderCapture={captureTouch}
+      onFocus={() => acceptTouch() || Keyboard.dismiss()}
       style={[styles.input, hasError && styles.invalid, style]}
       {...props}
     />
@@ -47,7 +51,7 @@ const useStyles = defineThemedStyles(palette => ({
     borderRadius: RADII.control,
     borderWidth: BORDER_WIDTHS.thin,
     borderColor: palette.outline,
-    backgroundColor: palette.background,
+    backgroundColor: palette.card,
     color: palette.text.primary.color,
     fontSize: TEXT_VARIANTS.body.style.fontSize,
   },

@@ -3,12 +3,15 @@ import type {
   NativeStackNavigationProp,
   NativeStackScreenProps,
 } from '@react-navigation/native-stack';
-import type { Format } from '@domain/format/types';
-import type { PlayStatus } from '@domain/match/types';
+import type { MatchIdentity } from '@data/db/matchRepository';
+import type { Format } from '@domain/format/rulesSchema';
+import type { PlayStatus } from '@domain/match/rules/outcome';
 
 export type RouteParams = {
   Home: undefined;
-  Setup: undefined;
+  /** `discardedMatchId` is the live match that the user agreed to delete. */
+  Setup: { discardedMatchId: string } | undefined;
+  EditMatch: undefined;
   Formats: undefined;
   /** Without parameters, the editor creates a format. */
   FormatEditor: { mode: 'edit' | 'duplicate'; source: Format } | undefined;
@@ -16,7 +19,7 @@ export type RouteParams = {
   Shootout: undefined;
   FullTime: undefined;
   History: undefined;
-  PastMatch: { matchId: string };
+  PastMatch: MatchIdentity;
 };
 
 export type RouteProps<Name extends keyof RouteParams> = NativeStackScreenProps<

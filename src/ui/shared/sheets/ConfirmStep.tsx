@@ -1,12 +1,16 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Button } from '../components/Button';
 import { ThemedText } from '../components/ThemedText';
-import { layout, SPACING } from '../theme';
+import { layout } from '../theme';
+import { useSheetContext } from './SheetContext';
 import { SheetStep } from './SheetStep';
+import type { SheetStepProps } from './SheetStep';
 
-interface ConfirmStepProps {
-  title: string;
+interface ConfirmStepProps extends Pick<
+  SheetStepProps,
+  'title' | 'hasUserText' | 'onClose'
+> {
   message: ReactNode;
   acceptLabel: string;
   cancelLabel?: string;
@@ -14,12 +18,13 @@ interface ConfirmStepProps {
   /** False if accepting writes nothing, so a failed write need not block it. */
   isWrite?: boolean;
   onAccept: () => void;
-  onCancel: () => void;
-  onClose?: () => void;
+  /** By default, it closes the sheet. */
+  onCancel?: () => void;
+  /** Further answers, shown above the two buttons. */
+  children?: ReactNode;
 }
 
 export function ConfirmStep({
-  title,
   message,
   acceptLabel,
   cancelLabel = 'Cancel',
@@ -27,17 +32,18 @@ export function ConfirmStep({
   isWrite = true,
   onAccept,
   onCancel,
-  onClose,
+  children,
+  ...props
 }: ConfirmStepProps): ReactNode {
+  const { closeSheet } = useSheetContext();
   return (
     <SheetStep
-      title={title}
-      onClose={onClose}
+      {...props}
       footer={
         <View style={layout.buttonRow}>
           <Button
             label={cancelLabel}
-            onPress={onCancel}
+            onPress={onCancel ?? closeSheet}
             style={layout.fill}
             testID="confirm-cancel"
           />
@@ -52,11 +58,8 @@ export function ConfirmStep({
         </View>
       }
     >
-      <ThemedText color="secondary" style={styles.message}>
-        {message}
-      </ThemedText>
+      <ThemedText>{message}</ThemedText>
+      {children}
     </SheetStep>
   );
 }
-
-const styles = StyleSheet.create({ message: { marginBottom: SPACING.md } });

@@ -1,9 +1,10 @@
-import { memo } from 'react';
+import { useEffect, useMemo, useRef } from 'react';
 import type { ReactNode } from 'react';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import Modal from 'react-native-modal';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useIsGuarded } from '../hooks/useTapGuard';
+import { useStackNavigation } from '../navigation/routes';
+import { acceptPress, getTouchPoint } from '../tapGuard';
 import {
   BACKDROP_COLOR,
   defineThemedStyles,
@@ -12,91 +13,90 @@ import {
   SHEET_MAX_SCALE,
   SPACING,
 } from '../theme';
-import type { SheetController } from './useSheet';
+import { SheetContext } from './SheetContext';
 
-const SLIDE_DURATION_MS = 140;
+// The sheet does not slide, so its buttons are in position from the first
+// frame. It closes by unmounting, so it never takes a later tap.
+const FADE_IN = { from: { opacity: 0.6 }, to: { opacity: 1 } };
+const FADE_DURATION_MS = 80;
 
-interface SheetProps<Step> {
-  controller: SheetController<Step>;
+interface SheetProps {
+  /** The height of the footer that it rests on, or 0 to reach the bottom. */
+  footerHeight: number;
+  onClose: () => void;
   children: ReactNode;
 }
 
-// A closing sheet keeps its last content: the state that its action produced
-// may no longer hold what the step was about.
-const RetainedContent = memo(
-  ({ children }: { isOpen: boolean; children: ReactNode }) => children,
-  (_previous, next) => !next.isOpen,
-);
-
-export function Sheet<Step>({
-  controller,
+export function Sheet({
+  footerHeight,
+  onClose,
   children,
-}: SheetProps<Step>): ReactNode {
-  const { isOpen, closeSheet, unmountSheet } = controller;
+}: SheetProps): ReactNode {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const isInert = useIsGuarded() || !isOpen;
+  const navigation = useStackNavigation();
+  const closeHandlerRef = useRef(onClose);
+  const context = useMemo(
+    () => ({ closeSheet: onClose, closeHandlerRef }),
+    [onClose],
+  );
+  const requestClose = (): void => closeHandlerRef.current();
+  // A back swipe leaves the screen, and the step may hold typed text.
+  useEffect(
+    () => navigation.addListener('beforeRemove', requestClose),
+    [navigation],
+  );
 
-  function handleBackdropPress(): void {
-    if (Keyboard.isVisible()) {
-      Keyboard.dismiss();
-    } else if (!isInert) {
-      closeSheet();
-    }
-  }
-
+  const bottom = footerHeight && footerHeight + insets.bottom;
+  const paddingBottom = SPACING.md + (footerHeight ? 0 : insets.bottom);
   return (
-    // A native modal would cover the toasts, so coverScreen is off.
-    <Modal
-      coverScreen={false}
-      isVisible={isOpen}
-      animationInTiming={SLIDE_DURATION_MS}
-      animationOutTiming={SLIDE_DURATION_MS}
-      backdropTransitionInTiming={SLIDE_DURATION_MS}
-      backdropTransitionOutTiming={SLIDE_DURATION_MS}
-      backdropOpacity={0.5}
-      useNativeDriver
-      customBackdrop={
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={handleBackdropPress}
-          style={styles.backdrop}
-          testID="sheet-backdrop"
-        />
-      }
-      onBackButtonPress={closeSheet}
-      onModalHide={unmountSheet}
-      style={[styles.modal, { paddingTop: insets.top + SPACING.xl }]}
-    >
-      <View
-        role="dialog"
-        aria-modal
-        aria-label="Choose an action"
-        onAccessibilityEscape={closeSheet}
-        style={[styles.sheet, { paddingBottom: insets.bottom + SPACING.md }]}
-        testID="sheet"
+    <View style={[styles.overlay, { bottom }]}>
+      <Pressable
+        aria-hidden
+        tabIndex={-1}
+        onPress={event =>
+          acceptPress(getTouchPoint(event), 'backdrop') && requestClose()
+        }
+        style={styles.backdrop}
+        testID="sheet-backdrop"
+      />
+      {/* A native modal would cover the toasts, and its backdrop the footer. */}
+      <Modal
+        isVisible
+        coverScreen={false}
+        hasBackdrop={false}
+        animationIn={FADE_IN}
+        animationInTiming={FADE_DURATION_MS}
+        useNativeDriver
+        onBackButtonPress={requestClose}
+        style={[styles.modal, { paddingTop: insets.top + SPACING.xl }]}
       >
-        <MaxTextScaleContext value={SHEET_MAX_SCALE}>
-          <RetainedContent isOpen={isOpen}>{children}</RetainedContent>
-        </MaxTextScaleContext>
-        {isInert && <View style={styles.touchBlocker} />}
-      </View>
-    </Modal>
+        <View
+          role="dialog"
+          aria-label="Choose an action"
+          collapsable={false}
+          onAccessibilityEscape={requestClose}
+          style={[styles.sheet, { paddingBottom }]}
+          testID="sheet"
+        >
+          <MaxTextScaleContext value={SHEET_MAX_SCALE}>
+            <SheetContext value={context}>{children}</SheetContext>
+          </MaxTextScaleContext>
+        </View>
+      </Modal>
+    </View>
   );
 }
 
 const useStyles = defineThemedStyles(palette => ({
-  modal: { margin: 0, justifyContent: 'flex-end' },
+  overlay: { position: 'absolute', top: 0, left: 0, right: 0 },
   backdrop: { flex: 1, backgroundColor: BACKDROP_COLOR },
+  modal: { margin: 0, justifyContent: 'flex-end' },
   sheet: {
     flexShrink: 1,
-    padding: SPACING.md,
-    paddingTop: SPACING.xs,
+    paddingHorizontal: SPACING.md,
     borderTopLeftRadius: RADII.card,
     borderTopRightRadius: RADII.card,
     backgroundColor: palette.card,
   },
-  // Takes the second tap of a double tap from a text field or a closing sheet.
-  touchBlocker: { position: 'absolute', inset: 0 },
 }));

@@ -1,13 +1,17 @@
+import { useEffect, useLayoutEffect, useRef } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { AccessibilityInfo, ScrollView, StyleSheet, View } from 'react-native';
 import { IconButton } from '../components/IconButton';
 import { ThemedText } from '../components/ThemedText';
-import { layout, SIZES, SPACING } from '../theme';
+import { layout, SPACING } from '../theme';
+import { useSheetContext } from './SheetContext';
 
-interface SheetStepProps {
+export interface SheetStepProps {
   title: string;
-  subtitle?: string;
-  /** Adds a close button, for a step that has no button of its own to leave. */
+  /** Sets `title` in the system font, which covers every script. */
+  hasUserText?: boolean;
+  subtitle?: ReactNode;
+  /** Replaces closing, from the close button, the backdrop and Back. */
   onClose?: () => void;
   /** Stays visible while `children` scroll. */
   footer?: ReactNode;
@@ -16,31 +20,48 @@ interface SheetStepProps {
 
 export function SheetStep({
   title,
+  hasUserText = false,
   subtitle,
   onClose,
   footer,
   children,
 }: SheetStepProps): ReactNode {
+  const { closeSheet, closeHandlerRef } = useSheetContext();
+  const handleClose = onClose ?? closeSheet;
+  const headingRef = useRef<View>(null);
+  useLayoutEffect(() => {
+    closeHandlerRef.current = handleClose;
+  });
+  useEffect(() => {
+    if (headingRef.current) {
+      // react-native-web does not implement this method.
+      AccessibilityInfo.sendAccessibilityEvent?.(headingRef.current, 'focus');
+    }
+  }, [title]);
+
   return (
     <View style={[layout.shrink, layout.stack]}>
-      <View style={layout.row}>
-        <View style={styles.heading}>
-          <ThemedText role="heading" variant="heading">
+      <View style={styles.header}>
+        <View ref={headingRef} accessible style={styles.heading}>
+          <ThemedText
+            role="heading"
+            variant={hasUserText ? 'heading' : 'title'}
+          >
             {title}
           </ThemedText>
           {subtitle !== undefined && (
-            <ThemedText color="secondary">{subtitle}</ThemedText>
+            <ThemedText variant="caption" color="secondary">
+              {subtitle}
+            </ThemedText>
           )}
         </View>
-        {onClose && (
-          <IconButton
-            icon="close"
-            size="playControl"
-            accessibilityLabel="Close"
-            onPress={onClose}
-            testID="sheet-close"
-          />
-        )}
+        <IconButton
+          icon="close"
+          size="playControl"
+          accessibilityLabel="Close"
+          onPress={handleClose}
+          testID="sheet-close"
+        />
       </View>
 
       {children && (
@@ -59,10 +80,6 @@ export function SheetStep({
 }
 
 const styles = StyleSheet.create({
-  heading: {
-    flex: 1,
-    minHeight: SIZES.control,
-    justifyContent: 'center',
-    paddingTop: SPACING.sm,
-  },
+  header: { flexDirection: 'row', marginRight: -SPACING.md },
+  heading: { flex: 1, justifyContent: 'center', paddingTop: SPACING.sm },
 });

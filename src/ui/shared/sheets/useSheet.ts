@@ -1,54 +1,16 @@
-import { useContext, useEffect, useMemo, useState } from 'react';
-import { guardTaps, SHEET_SCOPE, TapScopeContext } from '../hooks/useTapGuard';
+import { useCallback, useState } from 'react';
 
 export interface SheetController<Step> {
-  /** Stays set while the sheet slides out. Null once it is unmounted. */
+  /** Null while the sheet is closed. */
   step: Step | null;
-  isOpen: boolean;
-  /** Opens the sheet, or changes the step of the open sheet. */
-  showStep(step: Step): void;
+  /** Opens the sheet or changes its step. Null closes it. */
+  showStep(step: Step | null): void;
   closeSheet(): void;
-  /** Calls `callback`, which can navigate, once no sheet is mounted. */
-  closeSheetThen(callback: () => void): void;
-  unmountSheet(): void;
 }
 
 /** The returned functions keep their identity across renders. */
 export function useSheet<Step>(): SheetController<Step> {
-  const screenScope = useContext(TapScopeContext);
-  const [step, setStep] = useState<Step | null>(null);
-  const [isOpen, setIsOpen] = useState(false);
-  const [pending, setPending] = useState<{ callback: () => void } | null>(null);
-
-  useEffect(() => {
-    if (pending && step === null) {
-      setPending(null);
-      pending.callback();
-    }
-  }, [pending, step]);
-
-  const actions = useMemo(() => {
-    function closeSheet(): void {
-      guardTaps(screenScope);
-      setIsOpen(false);
-    }
-
-    return {
-      showStep(nextStep: Step) {
-        guardTaps(SHEET_SCOPE);
-        setStep(nextStep);
-        setIsOpen(true);
-      },
-      closeSheet,
-      closeSheetThen(callback: () => void) {
-        setPending({ callback });
-        closeSheet();
-      },
-      unmountSheet() {
-        setStep(null);
-        setIsOpen(false);
-      },
-    };
-  }, [screenScope]);
-  return { step, isOpen, ...actions };
+  const [step, showStep] = useState<Step | null>(null);
+  const closeSheet = useCallback(() => showStep(null), []);
+  return { step, showStep, closeSheet };
 }

@@ -1,6 +1,6 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { COMPACT_WINDOW_HEIGHT } from './metrics';
+import { COMPACT_WINDOW_HEIGHT, NARROW_WINDOW_WIDTH } from './metrics';
 import { DARK_PALETTE, LIGHT_PALETTE } from './palette';
 import type { ColorStyle, Palette, TextColorName } from './palette';
 import { TEXT_VARIANTS } from './typography';
@@ -32,6 +32,11 @@ export function useMaxTextScale(variant: TextVariantName): number {
 
 export function useIsCompact(): boolean {
   return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+}
+
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < NARROW_WINDOW_WIDTH;
 }
 
 /** Returns a hook that gives the styles built for the current palette. */

@@ -11,7 +11,8 @@ export const layout = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   gridCell: { flexGrow: 1, flexBasis: '40%' },
   gridRow: { width: '100%' },
-  page: { padding: SPACING.lg, paddingTop: SPACING.sm, gap: SPACING.lg },
+  page: { padding: SPACING.md, paddingTop: SPACING.xs, gap: SPACING.sm },
+  centered: { alignItems: 'center', justifyContent: 'center' },
   centeredText: { textAlign: 'center', maxWidth: '100%' },
   endAlignedText: { textAlign: 'right' },
 });

@@ -1,4 +1,5 @@
 import { StyleSheet } from 'react-native';
+import type { KitColor } from '@domain/team/kitColors';
 
 export interface ColorStyle {
   color: string;
@@ -11,12 +12,10 @@ interface Tone {
 }
 
 export type ToneName =
+  | KitColor
   | 'primary'
-  | 'home'
-  | 'away'
-  | 'yellow'
-  | 'red'
   | 'amber'
+  | 'inverted'
   | 'outlined'
   | 'card'
   | 'raised'
@@ -37,7 +36,7 @@ export interface Palette {
   tones: Record<ToneName, Tone>;
 }
 
-export const BACKDROP_COLOR = '#020617';
+export const BACKDROP_COLOR = '#02061780';
 
 const DARK_TEXT = createColorStyle('#111827');
 const WHITE_TEXT = createColorStyle('#FFFFFF');
@@ -60,20 +59,29 @@ function createTone(
 
 function createPalette(
   colors: Omit<Palette, 'tones'>,
-  home: Tone,
-  away: Tone,
+  primary: Tone,
+  inverted: Tone,
 ): Palette {
-  const { card, raised, divider, outline, text } = colors;
+  const { isDark, card, raised, divider, outline, text } = colors;
+  // A kit colour is outlined where it would merge with the background.
+  const paleBorder = isDark ? undefined : outline;
   return {
     ...colors,
     tones: {
-      primary: home,
-      home,
-      away,
-      yellow: createTone('#FDE047', DARK_TEXT, DARK_TEXT.color),
       red: createTone('#B01717', WHITE_TEXT),
+      blue: createTone('#1E40AF', WHITE_TEXT),
+      green: createTone('#065F46', WHITE_TEXT),
+      purple: createTone('#6B21A8', WHITE_TEXT),
+      black: createTone('#111827', WHITE_TEXT, isDark ? outline : undefined),
+      yellow: createTone('#FDE047', DARK_TEXT, paleBorder),
+      orange: createTone('#FB923C', DARK_TEXT),
+      sky: createTone('#7DD3FC', DARK_TEXT),
+      pink: createTone('#F9A8D4', DARK_TEXT),
+      white: createTone('#FFFFFF', DARK_TEXT, paleBorder),
+      primary,
+      inverted,
       amber: createTone('#FBBF24', DARK_TEXT),
-      outlined: createTone(card, null, outline),
+      outlined: createTone(raised, null, outline),
       card: createTone(card, null, divider),
       raised: createTone(raised, null, divider),
       transparent: createTone('transparent', null, divider),
@@ -99,7 +107,7 @@ export const LIGHT_PALETTE = createPalette(
     },
   },
   createTone('#065F46', WHITE_TEXT),
-  createTone('#075985', WHITE_TEXT),
+  createTone('#111827', createColorStyle('#FDE047')),
 );
 
 export const DARK_PALETTE = createPalette(
@@ -119,5 +127,5 @@ export const DARK_PALETTE = createPalette(
     },
   },
   createTone('#34D399', SLATE_TEXT),
-  createTone('#7DD3FC', SLATE_TEXT),
+  createTone('#F8FAFC', SLATE_TEXT),
 );

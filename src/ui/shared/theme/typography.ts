@@ -38,14 +38,15 @@ function createSystemVariant(
 
 /** Text that users type needs a system variant: Barlow has no Cyrillic. */
 export const TEXT_VARIANTS = {
-  clock: createDisplayVariant(104, 112, 1),
-  display: createDisplayVariant(60, 66, 1),
-  score: createDisplayVariant(42, 46, 1),
-  title: createDisplayVariant(26, 32, 1.2),
-  label: createDisplayVariant(21, 26, 1.3),
+  clock: createDisplayVariant(108, 108, 1),
+  display: createDisplayVariant(64, 68, 1),
+  score: createDisplayVariant(44, 46, 1),
+  figure: createDisplayVariant(32, 36, 1),
+  title: createDisplayVariant(27, 32, 1.2),
+  label: createDisplayVariant(22, 26, 1.3),
   largeActionLabel: createDisplayVariant(21, 24, 1),
   actionLabel: createDisplayVariant(18, 20, 1),
-  actionDetail: createDisplayVariant(13, 15, 1),
+  actionDetail: createDisplayVariant(14, 16, 1),
   largeHeading: createSystemVariant(28, 34, '700'),
   heading: createSystemVariant(19, 25, '700'),
   strong: createSystemVariant(16, 20, '700'),
@@ -61,3 +62,8 @@ export const FIXED_REGION_MAX_SCALE = 1.15;
 
 /** Text size bound for sheets, whose names are half a screen wide. */
 export const SHEET_MAX_SCALE = 1.3;
+
+/** True for a name that needs smaller type where it has half a screen or less. */
+export function isLongName(name: string): boolean {
+  return /.{19}|\S{11}/.test(name);
+}

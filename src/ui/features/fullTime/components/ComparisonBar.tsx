@@ -1,14 +1,22 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { TEAMS } from '@domain/match/teams';
-import type { PerTeam } from '@domain/match/types';
+import type { KitColor } from '@domain/team/kitColors';
+import { TEAMS } from '@domain/team/teams';
+import type { PerTeam } from '@domain/team/teams';
 import { Surface } from '@ui/shared/components/Surface';
 import { ThemedText } from '@ui/shared/components/ThemedText';
-import { defineThemedStyles, layout, RADII, SPACING } from '@ui/shared/theme';
+import {
+  BORDER_WIDTHS,
+  defineThemedStyles,
+  layout,
+  RADII,
+  SPACING,
+} from '@ui/shared/theme';
 
 interface ComparisonBarProps {
   label: string;
   values: PerTeam<number>;
+  kitColors: PerTeam<KitColor>;
   formatValue?: (value: number) => string;
 }
 
@@ -16,6 +24,7 @@ interface ComparisonBarProps {
 export function ComparisonBar({
   label,
   values,
+  kitColors,
   formatValue = String,
 }: ComparisonBarProps): ReactNode {
   const styles = useStyles();
@@ -29,17 +38,18 @@ export function ComparisonBar({
     >
       <View style={layout.row}>
         <ThemedText variant="label">{homeText}</ThemedText>
-        <ThemedText
-          color="secondary"
-          style={[layout.fill, layout.centeredText]}
-        >
+        <ThemedText style={[layout.fill, layout.centeredText]}>
           {label}
         </ThemedText>
         <ThemedText variant="label">{awayText}</ThemedText>
       </View>
       <View style={styles.track}>
         {TEAMS.filter(team => values[team] > 0).map(team => (
-          <Surface key={team} tone={team} style={{ flex: values[team] }} />
+          <Surface
+            key={team}
+            tone={kitColors[team]}
+            style={[styles.share, { flex: values[team] }]}
+          />
         ))}
       </View>
     </View>
@@ -49,11 +59,10 @@ export function ComparisonBar({
 const useStyles = defineThemedStyles(palette => ({
   track: {
     flexDirection: 'row',
-    gap: SPACING.xs,
+    gap: SPACING.xxs,
     height: SPACING.sm,
-    marginTop: SPACING.xs,
-    overflow: 'hidden',
     borderRadius: RADII.pill,
     backgroundColor: palette.divider,
   },
+  share: { borderRadius: RADII.pill, borderWidth: BORDER_WIDTHS.thin },
 }));

@@ -1,52 +1,124 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { summarizeFormat } from '@domain/format/summary';
-import { countKicks, getShootoutScore } from '@domain/match/shootout';
+import {
+  describePeriodScores,
+  listScorerLines,
+} from '@domain/match/report/reportText';
+import {
+  describeResult,
+  getFinishedAt,
+  getMatchResult,
+} from '@domain/match/report/result';
 import type { MatchState } from '@domain/match/types';
+import type { Team } from '@domain/team/teams';
+import { isolateText } from '@domain/text';
+import type { MatchProps } from '@ui/features/events';
 import { Card } from '@ui/shared/components/Card';
+import { Icon } from '@ui/shared/components/Icon';
+import { ScoreHeader } from '@ui/shared/components/ScoreHeader';
+import { Surface } from '@ui/shared/components/Surface';
 import { ThemedText } from '@ui/shared/components/ThemedText';
-import { formatDate, formatTimeOfDay } from '@ui/shared/match/dateText';
-import { describeResult } from '@ui/shared/match/resultText';
-import { ScoreLine } from '@ui/shared/match/ScoreLine';
-import { layout } from '@ui/shared/theme';
+import { formatTimeRange } from '@ui/shared/dateText';
+import {
+  BORDER_WIDTHS,
+  defineThemedStyles,
+  layout,
+  RADII,
+  SPACING,
+} from '@ui/shared/theme';
 
-export function ResultCard({ match }: { match: MatchState }): ReactNode {
-  const { record, score, finishedAt } = match;
-  const { createdAt, formatSnapshot } = record;
-  const details = [
-    formatDate(createdAt),
-    `Kick-off ${formatTimeOfDay(createdAt)} · Finish ${formatTimeOfDay(finishedAt ?? createdAt)}`,
-    `${formatSnapshot.name}: ${summarizeFormat(formatSnapshot)}`,
-  ];
+export function describeMatchTimes(match: MatchState): string {
+  return formatTimeRange(
+    Date.parse(match.record.createdAt),
+    getFinishedAt(match),
+  );
+}
+
+function Caption({ text }: { text: string }): ReactNode {
+  return (
+    text !== '' && (
+      <ThemedText
+        variant="caption"
+        color="secondary"
+        style={layout.centeredText}
+      >
+        {text}
+      </ThemedText>
+    )
+  );
+}
+
+export function ResultCard({ match }: MatchProps): ReactNode {
+  const styles = useStyles();
+  const { record } = match;
+  const format = record.formatSnapshot;
+  const result = getMatchResult(match);
+
+  function renderScorers(team: Team): ReactNode {
+    return (
+      <ThemedText
+        variant="caption"
+        style={[
+          layout.fill,
+          layout.shrink,
+          team === 'away' && layout.endAlignedText,
+        ]}
+      >
+        {listScorerLines(match, team).join('\n')}
+      </ThemedText>
+    );
+  }
+
   return (
     <Card>
-      <ThemedText
-        role="heading"
-        variant="heading"
-        color="accent"
-        style={layout.centeredText}
-        testID="full-time-result"
+      <Surface
+        tone={result?.winner ? 'primary' : 'amber'}
+        style={styles.result}
       >
-        {describeResult(match)}
-      </ThemedText>
-      <ScoreLine
-        names={record}
-        score={score}
-        shootoutScore={countKicks(match) > 0 ? getShootoutScore(match) : null}
+        <ThemedText
+          role="heading"
+          variant="strong"
+          style={layout.centeredText}
+          testID="full-time-result"
+        >
+          {result ? describeResult(record, result) : 'Not finished'}
+        </ThemedText>
+      </Surface>
+      <ScoreHeader
+        teams={record}
+        score={match.score}
         testIDPrefix="full-time-score"
       />
-      <View>
-        {details.map(detail => (
-          <ThemedText
-            key={detail}
-            variant="caption"
-            color="secondary"
-            style={layout.centeredText}
-          >
-            {detail}
-          </ThemedText>
-        ))}
-      </View>
+      <Caption text={describePeriodScores(match)} />
+      {match.goals.length > 0 && (
+        <View
+          style={[layout.buttonRow, styles.scorers]}
+          testID="full-time-goals"
+        >
+          {renderScorers('home')}
+          <Icon name="soccer" />
+          {renderScorers('away')}
+        </View>
+      )}
+      <Caption
+        text={`${describeMatchTimes(match)}\n${isolateText(format.name)}: ${summarizeFormat(format)}`}
+      />
     </Card>
   );
 }
+
+const useStyles = defineThemedStyles(palette => ({
+  result: {
+    alignSelf: 'center',
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs,
+    borderRadius: RADII.card,
+  },
+  scorers: {
+    paddingTop: SPACING.sm,
+    borderTopWidth: BORDER_WIDTHS.thin,
+    borderColor: palette.divider,
+  },
+}));

@@ -1,48 +1,55 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import {
+  MatchHeader,
+  MatchScreen,
+  RestoreRow,
+  useMatchController,
+  useUndoButton,
+} from '@ui/features/events';
+import type { MatchFooterProps, MatchProps } from '@ui/features/events';
 import { Button } from '@ui/shared/components/Button';
-import { Screen } from '@ui/shared/components/Screen';
-import { ScreenHeader } from '@ui/shared/components/ScreenHeader';
-import { UndoStep } from '@ui/shared/match/UndoStep';
-import type { RouteProps } from '@ui/shared/navigation/routes';
-import { useCurrentMatch } from '@ui/shared/navigation/useCurrentMatch';
-import { useSheet } from '@ui/shared/sheets/useSheet';
+import { useStackNavigation } from '@ui/shared/navigation/routes';
 import { layout } from '@ui/shared/theme';
+import { CopyButton } from '../components/CopyButton';
 import { MatchReport } from '../components/MatchReport';
 
-/** Full Time as reached from play, where the last event can still be undone. */
-export function FullTimeScreen({
-  navigation,
-}: RouteProps<'FullTime'>): ReactNode {
-  const sheet = useSheet<'undo'>();
-  const match = useCurrentMatch(sheet.step !== null);
+const FullTimeBody = memo(({ match }: MatchProps): ReactNode => {
+  const { openEvent } = useMatchController();
   return (
-    <Screen
-      sheet={sheet}
-      renderSheetStep={() => (
-        <UndoStep match={match} onClose={sheet.closeSheet} />
-      )}
-      footer={
-        <View style={layout.buttonRow}>
-          <Button
-            label="Undo last event"
-            isWrite
-            onPress={() => sheet.showStep('undo')}
-            style={layout.fill}
-            testID="full-time-undo"
-          />
-          <Button
-            label="Done"
-            tone="primary"
-            onPress={() => navigation.popToTop()}
-            style={layout.fill}
-            testID="full-time-done"
-          />
-        </View>
-      }
-    >
-      <ScreenHeader title="Full Time" backLabel="Home" />
-      <MatchReport match={match} />
-    </Screen>
+    <>
+      <MatchHeader title="Full Time" />
+      <MatchReport match={match} onEventPress={openEvent} />
+      <RestoreRow />
+    </>
   );
+});
+
+const FullTimeFooter = memo((props: MatchFooterProps): ReactNode => {
+  const navigation = useStackNavigation();
+  return (
+    <View style={layout.buttonRow}>
+      <Button
+        {...useUndoButton(props)}
+        label={props.hasRestingStep ? 'Cancel' : 'Undo'}
+        icon="undo"
+        style={layout.fill}
+        testID="full-time-undo"
+      />
+      <CopyButton match={props.match} />
+      <Button
+        label="Done"
+        tone="primary"
+        onPress={() => navigation.popToTop()}
+        style={layout.fill}
+        testID="full-time-done"
+      />
+    </View>
+  );
+});
+
+/** Full Time of the latest match, which can be corrected until the next kick-off. */
+export function FullTimeScreen(): ReactNode {
+  return <MatchScreen Body={FullTimeBody} Footer={FullTimeFooter} />;
 }

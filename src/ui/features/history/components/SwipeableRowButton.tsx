@@ -1,8 +1,8 @@
 import { useState } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RectButton } from 'react-native-gesture-handler';
-import { useIsGuarded } from '@ui/shared/hooks/useTapGuard';
+import { useTouchGuard } from '@ui/shared/hooks/useTouchGuard';
 import { PRESSED_OPACITY } from '@ui/shared/theme';
 
 interface SwipeableRowButtonProps {
@@ -13,19 +13,23 @@ interface SwipeableRowButtonProps {
 }
 
 /** A gesture-handler button, so that a swipe of its row cancels the press. */
-export function SwipeableRowButton(props: SwipeableRowButtonProps): ReactNode {
+export function SwipeableRowButton({
+  onPress,
+  ...props
+}: SwipeableRowButtonProps): ReactNode {
   const [isPressed, setIsPressed] = useState(false);
-  const isGuarded = useIsGuarded();
+  const { captureTouch, acceptTouch } = useTouchGuard();
   return (
-    <RectButton
-      accessible
-      accessibilityRole="button"
-      aria-disabled={isGuarded}
-      enabled={!isGuarded}
-      onActiveStateChange={setIsPressed}
-      style={isPressed && styles.pressed}
-      {...props}
-    />
+    <View collapsable={false} onStartShouldSetResponderCapture={captureTouch}>
+      <RectButton
+        accessible
+        accessibilityRole="button"
+        onActiveStateChange={setIsPressed}
+        onPress={() => acceptTouch() && onPress()}
+        style={isPressed && styles.pressed}
+        {...props}
+      />
+    </View>
   );
 }
 

@@ -5,29 +5,36 @@ import type { MatchSummary } from '@data/db/historyRepository';
 import { MessagePanel } from '@ui/shared/components/MessagePanel';
 import { Screen } from '@ui/shared/components/Screen';
 import { ScreenHeader } from '@ui/shared/components/ScreenHeader';
-import { DeleteMatchStep } from '@ui/shared/match/DeleteMatchStep';
-import { describeScore } from '@ui/shared/match/resultText';
 import { useSheet } from '@ui/shared/sheets/useSheet';
 import { useStoreActions, useStoreState } from '@ui/shared/StoreContext';
+import { DeleteMatchStep } from '../components/DeleteMatchStep';
 import { HistoryItem } from '../components/HistoryItem';
+import { getDayText } from '../summaryText';
+
+function getDayHeading(
+  match: MatchSummary,
+  newerMatch?: MatchSummary,
+): string | null {
+  const dayText = getDayText(match);
+  return newerMatch && getDayText(newerMatch) === dayText ? null : dayText;
+}
 
 export function HistoryScreen(): ReactNode {
   const { loadFirstHistoryPage, loadNextHistoryPage } = useStoreActions();
   const matches = useStoreState(state => state.history.matches);
   const sheet = useSheet<MatchSummary>();
-  // A retried write can finish or reopen the match while this screen is open.
-  const winner = useStoreState(state => state.match?.winner);
-  useLayoutEffect(loadFirstHistoryPage, [loadFirstHistoryPage, winner]);
+  // A retried write can change the latest match while this screen is open.
+  const lastChange = useStoreState(state => state.lastChange);
+  useLayoutEffect(loadFirstHistoryPage, [loadFirstHistoryPage, lastChange]);
 
   return (
     <Screen
       sheet={sheet}
       renderSheetStep={match => (
         <DeleteMatchStep
-          matchId={match.id}
-          scoreText={describeScore(match, match.score)}
+          match={match}
+          score={match.result?.score}
           onDeleted={sheet.closeSheet}
-          onCancel={sheet.closeSheet}
         />
       )}
     >
@@ -42,8 +49,12 @@ export function HistoryScreen(): ReactNode {
         <FlashList
           data={matches}
           keyExtractor={match => match.id}
-          renderItem={({ item }) => (
-            <HistoryItem match={item} onDelete={sheet.showStep} />
+          renderItem={({ item, index }) => (
+            <HistoryItem
+              match={item}
+              dayHeading={getDayHeading(item, matches[index - 1])}
+              onDelete={sheet.showStep}
+            />
           )}
           maintainVisibleContentPosition={{ disabled: true }}
           drawDistance={100}

@@ -1,18 +1,68 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { getAvailableActions } from '@domain/match/availableActions';
-import { countRemainingSubstitutions } from '@domain/match/substitutions';
-import { getTeamName, TEAMS } from '@domain/match/teams';
+import { View } from 'react-native';
+import {
+  EVENT_TYPE_NAMES,
+  formatTeamName,
+} from '@domain/match/report/eventText';
+import { getAvailableActions } from '@domain/match/rules/availableActions';
+import { countRemainingSubstitutions } from '@domain/match/rules/substitutions';
+import { getPeriodLabel } from '@domain/match/timeline/positionLabels';
+import { readClock } from '@domain/match/timeline/readClock';
+import type { MatchState } from '@domain/match/types';
+import { TEAMS } from '@domain/team/teams';
+import type { Team } from '@domain/team/teams';
+import {
+  getStepAfterEntry,
+  useMatchController,
+  useUndoButton,
+} from '@ui/features/events';
+import type { MatchFooterProps, MatchProps } from '@ui/features/events';
 import { Button } from '@ui/shared/components/Button';
-import { EVENT_APPEARANCE } from '@ui/shared/match/eventText';
-import { layout, SPACING } from '@ui/shared/theme';
+import { useClockTick } from '@ui/shared/hooks/useClockTick';
+import { useServices } from '@ui/shared/StoreContext';
+import { layout } from '@ui/shared/theme';
 import type { ToneName } from '@ui/shared/theme';
 import { ActionButton } from './ActionButton';
-import type { LiveProps } from './LiveProps';
 
-export function ActionBar({ match, actions }: LiveProps): ReactNode {
+function describeUndoTarget(match: MatchState): string | undefined {
+  const event = match.record.events.at(-1);
+  const name = event && EVENT_TYPE_NAMES[event.type];
+  return event?.type === 'periodStart' || event?.type === 'periodEnd'
+    ? `${name} ${getPeriodLabel(match, event)}`
+    : name;
+}
+
+function RemainingSubButton({
+  match,
+  team,
+}: MatchProps & { team: Team }): ReactNode {
+  const { store } = useServices();
+  const { submitCommand } = useMatchController();
+  return (
+    <Button
+      label={`Sub for ${formatTeamName(match.record, team)} · ${countRemainingSubstitutions(match, team)} left`}
+      hasUserText
+      icon="swap-horizontal"
+      isWrite
+      onPress={() =>
+        submitCommand(
+          { name: 'saveEvent', type: 'subOut', team, at: store.getNowMs() },
+          getStepAfterEntry,
+        )
+      }
+      testID="action-sub-remaining"
+    />
+  );
+}
+
+export const ActionBar = memo((props: MatchFooterProps): ReactNode => {
+  const { match, hasRestingStep } = props;
   const available = getAvailableActions(match);
-  const lastEvent = match.record.events.at(-1);
+  const undoProps = useUndoButton(props);
+  const isPeriodExpired = useClockTick(
+    nowMs => readClock(match, nowMs).isPeriodExpired,
+  );
   const isLimitReached = TEAMS.some(
     team => countRemainingSubstitutions(match, team) <= 0,
   );
@@ -25,76 +75,57 @@ export function ActionBar({ match, actions }: LiveProps): ReactNode {
   ): ReactNode {
     return (
       <ActionButton
-        label={EVENT_APPEARANCE[type].name}
-        icon={EVENT_APPEARANCE[type].icon}
-        tone={tone}
-        isEnabled={available[type]}
         action={type}
-        onPress={actions.startAction}
+        label={EVENT_TYPE_NAMES[type]}
+        tone={tone}
+        isDisabled={!available[type]}
       />
     );
   }
 
   return (
-    <View style={styles.bar} testID="action-bar">
+    <View style={layout.stack} testID="action-bar">
       {teamBelowLimit && (
-        <Button
-          label={`Sub for ${getTeamName(match.record, teamBelowLimit)} · ${countRemainingSubstitutions(match, teamBelowLimit)} left`}
-          hasUserText
-          icon={EVENT_APPEARANCE.subOut.icon}
-          isWrite
-          onPress={() => actions.saveTeamEvent('subOut', teamBelowLimit)}
-          testID="action-sub-remaining"
-        />
+        <RemainingSubButton match={match} team={teamBelowLimit} />
       )}
       <View style={layout.buttonRow}>
         <ActionButton
-          label="Undo"
-          detail={lastEvent && EVENT_APPEARANCE[lastEvent.type].name}
-          icon="undo"
-          isEnabled={available.undo}
           action="undo"
-          onPress={actions.startAction}
+          label="Undo"
+          detail={hasRestingStep ? 'Cancel' : describeUndoTarget(match)}
+          {...undoProps}
         />
         <ActionButton
           label="Stoppage"
-          isEnabled={available.stoppageStart || available.stoppageEnd}
-          onPress={actions.startAction}
           {...(available.stoppageEnd
-            ? {
-                action: 'stoppageEnd',
-                icon: 'play',
-                detail: 'Resume',
-                tone: 'amber',
-              }
-            : { action: 'stoppageStart', icon: 'pause' })}
+            ? { action: 'stoppageEnd', detail: 'Resume', tone: 'amber' }
+            : {
+                action: 'stoppageStart',
+                isDisabled: !available.stoppageStart,
+              })}
         />
         <ActionButton
           label="Period"
-          icon="whistle"
-          isEnabled={available.periodStart || available.periodEnd}
-          onPress={actions.startAction}
+          tone={available.periodStart || isPeriodExpired ? 'amber' : undefined}
           {...(available.periodStart
             ? {
-                detail: `Start ${match.nextPeriod?.period}`,
-                tone: 'amber',
                 action: 'periodStart',
+                detail: `Start ${match.nextPeriod?.label}`,
               }
             : {
-                detail: `End ${match.currentRun.period}`,
                 action: 'periodEnd',
+                detail: `End ${match.currentRun.label}`,
+                isDisabled: !available.periodEnd,
               })}
         />
         {renderTeamAction('red', 'red')}
       </View>
       <View style={layout.buttonRow}>
         <ActionButton
+          action="subOut"
           label="Sub"
           detail={isLimitReached ? 'Limit reached' : undefined}
-          icon={EVENT_APPEARANCE.subOut.icon}
-          isEnabled={available.subOut.home && available.subOut.away}
-          action="subOut"
-          onPress={actions.startAction}
+          isDisabled={!available.subOut.home || !available.subOut.away}
         />
         {renderTeamAction('corner')}
         {renderTeamAction('goal', 'primary')}
@@ -102,8 +133,4 @@ export function ActionBar({ match, actions }: LiveProps): ReactNode {
       </View>
     </View>
   );
-}
-
-const styles = StyleSheet.create({
-  bar: { gap: SPACING.sm, padding: SPACING.sm },
 });

@@ -1,57 +1,65 @@
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { EventIcon } from '@ui/features/events';
 import { ButtonFrame } from '@ui/shared/components/ButtonFrame';
+import type { ButtonFrameProps } from '@ui/shared/components/ButtonFrame';
 import { Icon } from '@ui/shared/components/Icon';
-import type { IconName } from '@ui/shared/components/Icon';
 import { ThemedText } from '@ui/shared/components/ThemedText';
-import { useIsCompact } from '@ui/shared/theme';
-import type { ToneName } from '@ui/shared/theme';
-import type { BarAction } from '../hooks/useLiveActions';
+import { ICON_SIZES, useIsCompact } from '@ui/shared/theme';
+import { useBarAction } from '../hooks/useBarAction';
+import type { BarAction } from '../hooks/useBarAction';
 
-interface ActionButtonProps {
-  action: BarAction;
+const CONTROL_ICONS = {
+  undo: 'undo',
+  stoppageStart: 'pause',
+  stoppageEnd: 'play',
+  periodStart: 'whistle',
+  periodEnd: 'whistle',
+} as const;
+
+type ButtonAction = BarAction | 'undo';
+
+interface ActionButtonProps extends Partial<ButtonFrameProps> {
+  action: ButtonAction;
   label: string;
   /** A second line that gives the button's state. */
   detail?: string;
-  icon: IconName;
-  tone?: ToneName;
-  isEnabled: boolean;
-  onPress: (action: BarAction) => void;
+}
+
+function isControlAction(
+  action: ButtonAction,
+): action is keyof typeof CONTROL_ICONS {
+  return action in CONTROL_ICONS;
 }
 
 export const ActionButton = memo(
-  ({
-    action,
-    label,
-    detail,
-    icon,
-    tone,
-    isEnabled,
-    onPress,
-  }: ActionButtonProps): ReactNode => {
+  ({ action, label, detail, ...props }: ActionButtonProps): ReactNode => {
+    const startAction = useBarAction();
     const isCompact = useIsCompact();
+    const size = isCompact ? 'md' : 'lg';
     return (
       <ButtonFrame
         accessibilityLabel={detail ? `${label}, ${detail}` : label}
-        tone={tone}
         size={isCompact ? 'playControl' : 'tallControl'}
         isWrite
-        isDisabled={!isEnabled}
-        onPress={() => onPress(action)}
+        onPress={action === 'undo' ? undefined : () => startAction(action)}
         style={styles.button}
         testID={`action-${label.toLowerCase()}`}
+        {...props}
       >
-        <Icon name={icon} size={isCompact ? 'md' : 'lg'} />
+        {isControlAction(action) ? (
+          <Icon name={CONTROL_ICONS[action]} size={size} />
+        ) : (
+          <View style={styles[size]}>
+            <EventIcon type={action} size={size} />
+          </View>
+        )}
         <ThemedText variant={isCompact ? 'actionLabel' : 'largeActionLabel'}>
           {label}
         </ThemedText>
         {detail !== undefined && (
-          <ThemedText
-            variant="actionDetail"
-            color="secondary"
-            numberOfLines={1}
-          >
+          <ThemedText variant="actionDetail" numberOfLines={1}>
             {detail}
           </ThemedText>
         )}
@@ -62,4 +70,6 @@ export const ActionButton = memo(
 
 const styles = StyleSheet.create({
   button: { flex: 1, paddingHorizontal: 0, paddingVertical: 0 },
+  md: { height: ICON_SIZES.md, justifyContent: 'center' },
+  lg: { height: ICON_SIZES.lg, justifyContent: 'center' },
 });

@@ -1,72 +1,130 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { formatClock } from '@domain/match/clock';
-import { getRemainingMs } from '@domain/match/sinBins';
-import { getTeamName } from '@domain/match/teams';
-import type { MatchRecord, SinBin } from '@domain/match/types';
+import { StyleSheet, View } from 'react-native';
+import { formatCountdown } from '@domain/duration';
+import { formatTeamName, joinParts } from '@domain/match/report/eventText';
+import { getRemainingMs } from '@domain/match/rules/sinBins';
+import type { SinBin } from '@domain/match/rules/sinBins';
+import type { MatchTeams } from '@domain/match/types';
+import type { KitColor } from '@domain/team/kitColors';
+import { isolateText } from '@domain/text';
+import { useMatchController } from '@ui/features/events';
 import { ButtonFrame } from '@ui/shared/components/ButtonFrame';
+import { Icon } from '@ui/shared/components/Icon';
+import { Surface } from '@ui/shared/components/Surface';
 import { ThemedText } from '@ui/shared/components/ThemedText';
 import { useClockTick } from '@ui/shared/hooks/useClockTick';
-import { layout, SIZES, SPACING } from '@ui/shared/theme';
+import { BORDER_WIDTHS, layout, RADII, SIZES, SPACING } from '@ui/shared/theme';
 
-interface CountdownProps {
-  record: MatchRecord;
-  sinBin: SinBin;
-  onPress: (sinBin: SinBin) => void;
+/** More countdowns than this share one row by stacking time over name. */
+const MAX_WIDE_COUNT = 2;
+
+interface CountdownChipProps {
+  eventId: string;
+  kitColor: KitColor;
+  player: string | null;
+  teamName: string;
+  /** Null once the player may return. */
+  timeText: string | null;
+  isPaused: boolean;
+  isNarrow: boolean;
 }
 
-interface SinBinRowProps extends Omit<CountdownProps, 'sinBin'> {
+const CountdownChip = memo(
+  ({
+    eventId,
+    kitColor,
+    player,
+    teamName,
+    timeText,
+    isPaused,
+    isNarrow,
+  }: CountdownChipProps): ReactNode => {
+    const { showStep, submitCommand } = useMatchController();
+    const status = timeText ?? 'May return';
+    return (
+      <ButtonFrame
+        accessibilityLabel={`Sin bin, ${joinParts(player && isolateText(player), teamName)}, ${status}${isPaused ? ', paused' : ''}`}
+        tone={timeText ? 'outlined' : 'primary'}
+        size="control"
+        isWrite
+        onPress={() =>
+          timeText
+            ? showStep({ kind: 'earlyReturn', eventId })
+            : submitCommand({ name: 'markSinBinReturned', eventId }, null)
+        }
+        style={isNarrow ? styles.narrowChip : styles.wideChip}
+        testID="sin-bin-countdown"
+      >
+        {!isNarrow && timeText && <Icon name="timer-sand" size="sm" />}
+        <View style={layout.centered}>
+          <ThemedText
+            variant={isNarrow ? 'actionLabel' : 'label'}
+            style={layout.centeredText}
+          >
+            {status}
+          </ThemedText>
+          {isPaused && <ThemedText variant="actionDetail">Paused</ThemedText>}
+        </View>
+        <Surface tone={kitColor} style={styles.name}>
+          <ThemedText variant="captionStrong" numberOfLines={1}>
+            {player ?? teamName}
+          </ThemedText>
+        </Surface>
+      </ButtonFrame>
+    );
+  },
+);
+
+interface SinBinRowProps {
+  teams: MatchTeams;
   sinBins: SinBin[];
 }
 
-function Countdown({ record, sinBin, onPress }: CountdownProps): ReactNode {
-  const remainingMs = getRemainingMs(
-    sinBin,
-    record.formatSnapshot.sinBinMin,
-    useClockTick(),
+export function SinBinRow({ teams, sinBins }: SinBinRowProps): ReactNode {
+  const timeTexts = useClockTick(nowMs =>
+    sinBins
+      .map(sinBin => getRemainingMs(sinBin, nowMs))
+      .map(remainingMs =>
+        remainingMs > 0 ? formatCountdown(remainingMs) : null,
+      ),
   );
-  const status = remainingMs > 0 ? formatClock(remainingMs) : 'May return';
-  const name = [sinBin.player, getTeamName(record, sinBin.team)]
-    .filter(Boolean)
-    .join(' · ');
   return (
-    <ButtonFrame
-      accessibilityLabel={`Sin bin, ${name}, ${status}`}
-      tone={remainingMs > 0 ? 'outlined' : 'primary'}
-      size="control"
-      isWrite
-      onPress={() => onPress(sinBin)}
-      style={styles.countdown}
-      testID="sin-bin-countdown"
-    >
-      <ThemedText variant="label">{status}</ThemedText>
-      <ThemedText variant="caption" numberOfLines={1}>
-        {name}
-      </ThemedText>
-    </ButtonFrame>
-  );
-}
-
-export function SinBinRow({ sinBins, ...props }: SinBinRowProps): ReactNode {
-  return (
-    <ScrollView
-      horizontal
-      tabIndex={0}
-      showsHorizontalScrollIndicator={false}
-      contentContainerStyle={[layout.buttonRow, styles.row]}
-    >
-      {sinBins.map(sinBin => (
-        <Countdown key={sinBin.eventId} sinBin={sinBin} {...props} />
+    <View style={layout.grid}>
+      {sinBins.map(({ eventId, team, player, endsAt }, index) => (
+        <CountdownChip
+          key={eventId}
+          eventId={eventId}
+          kitColor={teams.kitColors[team]}
+          player={player}
+          teamName={formatTeamName(teams, team)}
+          timeText={timeTexts[index] ?? null}
+          isPaused={endsAt === null}
+          isNarrow={sinBins.length > MAX_WIDE_COUNT}
+        />
       ))}
-    </ScrollView>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexGrow: 1, justifyContent: 'center' },
-  countdown: {
-    maxWidth: SIZES.countdown,
-    paddingHorizontal: SPACING.md,
+  wideChip: {
+    ...layout.row,
+    gap: SPACING.xs,
+    maxWidth: '48%',
     paddingVertical: 0,
+  },
+  narrowChip: {
+    flex: 1,
+    flexBasis: SIZES.largeBadge,
+    paddingHorizontal: SPACING.xxs,
+    paddingVertical: SPACING.xxs,
+  },
+  name: {
+    ...layout.shrink,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.sm,
+    borderRadius: RADII.pill,
+    borderWidth: BORDER_WIDTHS.thin,
   },
 });

@@ -1,15 +1,16 @@
+import { memo } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { getAvailableActions } from '@domain/match/availableActions';
-import { getOpponent } from '@domain/match/teams';
-import type { MatchState } from '@domain/match/types';
+import { formatTeamName } from '@domain/match/report/eventText';
+import { getOpponent } from '@domain/team/teams';
+import { useMatchController, useUndoButton } from '@ui/features/events';
+import type { MatchFooterProps } from '@ui/features/events';
 import { Button } from '@ui/shared/components/Button';
 import { ButtonFrame } from '@ui/shared/components/ButtonFrame';
 import { Icon } from '@ui/shared/components/Icon';
 import { ThemedText } from '@ui/shared/components/ThemedText';
-import { useGuardOnChange } from '@ui/shared/hooks/useTapGuard';
-import { SIDE_LABELS } from '@ui/shared/match/resultText';
 import { useServices } from '@ui/shared/StoreContext';
+import { REPEAT_INTERVAL_MS } from '@ui/shared/tapGuard';
 import { layout, useIsCompact } from '@ui/shared/theme';
 
 const OUTCOMES = [
@@ -17,36 +18,34 @@ const OUTCOMES = [
   { scored: true, label: 'Scored', icon: 'check-bold', tone: 'primary' },
 ] as const;
 
-interface KickControlsProps {
-  match: MatchState;
-  onUndo: () => void;
-}
-
-export function KickControls({ match, onUndo }: KickControlsProps): ReactNode {
-  const { store, clock } = useServices();
-  const { saveEvent, setShootoutFirstTeam } = store.actions;
+export const KickControls = memo((props: MatchFooterProps): ReactNode => {
+  const { record, kicks } = props.match;
+  const { store } = useServices();
+  const { submitCommand } = useMatchController();
   const isCompact = useIsCompact();
-  const secondTeam = getOpponent(match.record.shootoutFirstTeam);
-  const canChangeOrder = getAvailableActions(match).shootoutOrderChange;
-  // Undoing the first kick puts the order button where Undo was.
-  useGuardOnChange(canChangeOrder);
+  const secondTeam = getOpponent(record.shootoutFirstTeam);
   return (
     <>
       <View style={layout.buttonRow}>
         <Button
-          label="Undo"
+          {...useUndoButton(props)}
+          label={props.hasRestingStep ? 'Cancel' : 'Undo'}
           icon="undo"
-          isWrite
-          onPress={onUndo}
           style={layout.fill}
           testID="shootout-undo"
         />
-        {canChangeOrder && (
+        {kicks.length === 0 && (
           <Button
-            label={`${SIDE_LABELS[secondTeam]} first`}
+            label="Swap order"
+            accessibilityLabel={`Swap order, so that ${formatTeamName(record, secondTeam)} kick first`}
             icon="swap-vertical"
             isWrite
-            onPress={() => setShootoutFirstTeam(secondTeam)}
+            onPress={() =>
+              submitCommand(
+                { name: 'setShootoutFirstTeam', team: secondTeam },
+                null,
+              )
+            }
             style={layout.fill}
             testID="shootout-first-team"
           />
@@ -60,8 +59,17 @@ export function KickControls({ match, onUndo }: KickControlsProps): ReactNode {
             tone={tone}
             size={isCompact ? 'largeControl' : 'extraLargeControl'}
             isWrite
+            repeatIntervalMs={REPEAT_INTERVAL_MS}
             onPress={() =>
-              saveEvent({ type: 'penalty', scored, at: clock.getNowMs() })
+              submitCommand(
+                {
+                  name: 'saveEvent',
+                  type: 'penalty',
+                  scored,
+                  at: store.getNowMs(),
+                },
+                null,
+              )
             }
             style={layout.fill}
             testID={`shootout-${label.toLowerCase()}`}
@@ -73,4 +81,4 @@ export function KickControls({ match, onUndo }: KickControlsProps): ReactNode {
       </View>
     </>
   );
-}
+});

@@ -1,49 +1,66 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { formatTeamName, joinParts } from '@domain/match/report/eventText';
+import { formatScore } from '@domain/match/report/result';
 import {
   getKickingTeam,
   getRoundNumber,
   isSuddenDeath,
-} from '@domain/match/shootout';
-import { getTeamName } from '@domain/match/teams';
-import type { MatchState } from '@domain/match/types';
+} from '@domain/match/rules/shootout';
+import type { MatchProps } from '@ui/features/events';
 import { Icon } from '@ui/shared/components/Icon';
 import { Surface } from '@ui/shared/components/Surface';
 import { ThemedText } from '@ui/shared/components/ThemedText';
-import { layout, RADII, SPACING, useIsCompact } from '@ui/shared/theme';
+import {
+  BORDER_WIDTHS,
+  layout,
+  RADII,
+  SPACING,
+  useIsCompact,
+} from '@ui/shared/theme';
 
-/** Says which round it is and which team kicks next. */
-export function KickTurn({ match }: { match: MatchState }): ReactNode {
+/** Says which team kicks next, in its colour. It never scrolls out of view. */
+export function KickTurn({ match }: MatchProps): ReactNode {
+  const { record } = match;
   const isCompact = useIsCompact();
   const team = getKickingTeam(match);
-  const round = `Round ${getRoundNumber(match)}`;
   return (
-    <View accessible style={styles.turn} testID="shootout-turn">
-      {!isCompact && (
-        <Surface tone={team} style={styles.ball}>
-          <Icon name="soccer" size="xl" />
-        </Surface>
-      )}
-      {isSuddenDeath(match) ? (
-        <ThemedText variant="label" color="warning">
-          Sudden death · {round}
-        </ThemedText>
-      ) : (
-        <ThemedText variant="label" color="accent">
-          {round} of {match.record.formatSnapshot.shootoutKickCount}
-        </ThemedText>
-      )}
+    <Surface
+      accessible
+      tone={record.kitColors[team]}
+      style={styles.turn}
+      testID="shootout-turn"
+    >
+      {!isCompact && <Icon name="soccer" size="xl" />}
       <ThemedText
         variant={isCompact ? 'heading' : 'largeHeading'}
         style={layout.centeredText}
       >
-        {getTeamName(match.record, team)} to kick
+        {formatTeamName(record, team)} to kick
       </ThemedText>
-    </View>
+      <ThemedText
+        variant={isCompact ? 'actionLabel' : 'label'}
+        style={layout.centeredText}
+      >
+        {joinParts(
+          isSuddenDeath(match)
+            ? 'Sudden death'
+            : `Round ${getRoundNumber(match)} of ${record.formatSnapshot.shootoutKickCount}`,
+          `Match score ${formatScore(match.score)}`,
+        )}
+      </ThemedText>
+    </Surface>
   );
 }
 
 const styles = StyleSheet.create({
-  turn: { flexGrow: 1, alignItems: 'center', justifyContent: 'center' },
-  ball: { margin: SPACING.sm, padding: SPACING.xs, borderRadius: RADII.pill },
+  turn: {
+    ...layout.centered,
+    flexGrow: 1,
+    marginHorizontal: SPACING.md,
+    marginVertical: SPACING.sm,
+    padding: SPACING.xs,
+    borderRadius: RADII.card,
+    borderWidth: BORDER_WIDTHS.thin,
+  },
 });

@@ -1,0 +1,12 @@
+export { AddEventButton } from './components/AddEventButton';
+export { EventIcon } from './components/EventIcon';
+export { EventList } from './components/EventList';
+export { MatchHeader } from './components/MatchHeader';
+export { MatchScreen } from './components/MatchScreen';
+export type { MatchFooterProps, MatchProps } from './components/MatchScreen';
+export { RestoreRow } from './components/RestoreRow';
+export { getViolationMessage } from './getViolationMessage';
+export { useMatchController } from './hooks/useMatchController';
+export { useUndoButton } from './hooks/useUndoButton';
+export type { MatchStep } from './steps/MatchStep';
+export { getStepAfterEntry } from './steps/stepSelectors';

@@ -1,0 +1,64 @@
+import { formatClock, formatDuration } from '@domain/duration';
+import { joinParts } from '@domain/match/report/eventText';
+import { getBreakName } from '@domain/match/report/transitionText';
+import { formatElapsedTime } from '@domain/match/timeline/clockDisplay';
+import { readClock } from '@domain/match/timeline/readClock';
+import type { ClockReading } from '@domain/match/timeline/readClock';
+import type { MatchState } from '@domain/match/types';
+
+export interface ClockPanelContent {
+  look: 'running' | 'stopped' | 'expired' | 'break';
+  digits: string;
+  /** The state in a few words. A running clock has none. */
+  headline: string | null;
+  caption: string;
+}
+
+function describeStoppageTotal(
+  { record, currentRun: run }: MatchState,
+  reading: ClockReading,
+): string {
+  const rules = record.formatSnapshot;
+  const total = `+${formatDuration(reading.stoppageMs)}`;
+  if (run.stoppages.length === 0) {
+    return `${run.lengthMin} min ${run.noun}, no stoppage`;
+  }
+  return rules.clockStopsForStoppage
+    ? `${total} stoppage, already allowed for`
+    : `${total} to add, ends at ${formatElapsedTime(rules, run, reading.plannedEndMs)}`;
+}
+
+export function getClockPanelContent(
+  match: MatchState,
+  nowMs: number,
+): ClockPanelContent {
+  const run = match.currentRun;
+  const reading = readClock(match, nowMs);
+  const { elapsedMs, breakMs, runningStoppageMs } = reading;
+  const digits = formatElapsedTime(match.record.formatSnapshot, run, elapsedMs);
+  if (breakMs !== null) {
+    const name =
+      match.status === 'breakBeforeET'
+        ? 'Extra time is next'
+        : getBreakName(run);
+    return {
+      look: 'break',
+      digits: formatClock(breakMs),
+      headline: reading.isBreakExpired ? `${name} is over` : name,
+      caption: joinParts(
+        run.breakMin > 0 && `of a ${run.breakMin} min break`,
+        `${run.label} ended at ${digits}`,
+      ),
+    };
+  }
+  const caption = describeStoppageTotal(match, reading);
+  if (runningStoppageMs !== null) {
+    const headline = `Stopped for ${formatDuration(runningStoppageMs)}`;
+    return { look: 'stopped', digits, headline, caption };
+  }
+  if (reading.isPeriodExpired) {
+    const headline = `Time is up · ${formatDuration(elapsedMs - reading.plannedEndMs)} over`;
+    return { look: 'expired', digits, headline, caption };
+  }
+  return { look: 'running', digits, headline: null, caption };
+}
