@@ -1,3 +1,7 @@
+// Workers inherit this zone, which has daylight saving. A test cannot set it,
+// because Jest gives each test file a copy of process.env.
+process.env.TZ = 'Europe/London';
+
 const untranspiledPackages = [
   '@?react-native[^/]*',
   '@react-navigation',

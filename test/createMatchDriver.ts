@@ -5,9 +5,16 @@ import type { OwnedWriteOptions, WriteResult } from '@data/store/types';
 import { MINUTE_MS, SECOND_MS } from '@domain/duration';
 import { UNSAVED_FORMAT } from '@domain/format/presets';
 import type { FormatRules } from '@domain/format/rulesSchema';
-import type { TeamEventType } from '@domain/match/events/MatchEvent';
+import { isTeamEvent } from '@domain/match/events/MatchEvent';
+import type {
+  EventPosition,
+  TeamEventType,
+} from '@domain/match/events/MatchEvent';
 import { getClockText } from '@domain/match/timeline/clockDisplay';
-import { listMinutePositions } from '@domain/match/timeline/positionChoices';
+import {
+  listMinutePositions,
+  listUntimedPositions,
+} from '@domain/match/timeline/positionChoices';
 import {
   getMinuteLabel,
   getPeriodLabel,
@@ -81,11 +88,30 @@ export function createMatchDriver(services = createTestServices()) {
     /** In `seq` order, as is `listMinuteLabels`. */
     listEventTypes: () =>
       driver.getMatch().record.events.map(({ type }) => type),
-    listMinuteLabels() {
+    listMinuteLabels: (): string[] =>
+      driver.getMatch().record.events.map(driver.getPositionLabel),
+    /** Returns each team event in match order, such as `goal 45+2`. */
+    listTeamEvents: (): string[] =>
+      driver
+        .getMatch()
+        .orderedEvents.filter(isTeamEvent)
+        .map(event => `${event.type} ${driver.getPositionLabel(event)}`),
+    getPositionLabel(position: EventPosition): string {
       const match = driver.getMatch();
-      return match.record.events.map(
-        event => getMinuteLabel(match, event) ?? getPeriodLabel(match, event),
-      );
+      return getMinuteLabel(match, position) ?? getPeriodLabel(match, position);
+    },
+    /** Returns the position that a card can be given as `56`, `45+2` or `HT`. */
+    getPosition(label: string): EventPosition {
+      const match = driver.getMatch();
+      const [minute = 0, addedMinute = 0] = label.split('+').map(Number);
+      const position = [
+        ...listMinutePositions(match, minute + addedMinute, driver.getNowMs()),
+        ...listUntimedPositions(match, 'yellow'),
+      ].find(other => driver.getPositionLabel(other) === label);
+      if (!position) {
+        throw new RangeError(`No available position has the label ${label}`);
+      }
+      return position;
     },
     advanceClock(minutes: number, seconds = 0) {
       services.clock.advanceTime(minutes * MINUTE_MS + seconds * SECOND_MS);
@@ -130,11 +156,30 @@ export function createMatchDriver(services = createTestServices()) {
         driver.getNowMs(),
       ).at(-1);
       return position
-        ? setPlayers(
-            driver.dispatchCommand({ name: 'addEvent', type, team, position }),
-            players,
-          )
+        ? driver.addTeamEventAt(type, team, position, ...players)
         : { reason: 'positionUnavailable' };
+    },
+    addTeamEventAt: (
+      type: TeamEventType,
+      team: Team,
+      position: EventPosition,
+      ...players: Players
+    ): WriteResult =>
+      setPlayers(
+        driver.dispatchCommand({ name: 'addEvent', type, team, position }),
+        players,
+      ),
+    /** Submits Edit match with `rules` and `overrides` changed. */
+    editMatch(
+      rules: Partial<FormatRules>,
+      overrides?: Partial<MatchSetup>,
+    ): WriteResult {
+      const { record } = driver.getMatch();
+      const formatSnapshot = { ...record.formatSnapshot, ...rules };
+      return driver.dispatchCommand({
+        name: 'editMatch',
+        setup: { ...record, formatSnapshot, ...overrides },
+      });
     },
     saveTimingEvent: (
       type: 'stoppageStart' | 'stoppageEnd' | 'periodStart' | 'periodEnd',

@@ -116,3 +116,8 @@ export function isPlayerEvent(event: MatchEvent): event is PlayerEvent {
 export function isTeamEvent(event: MatchEvent): event is TeamEvent {
   return event.type === 'corner' || isPlayerEvent(event);
 }
+
+/** True for an event that defines the timeline. */
+export function isTimingEvent(event: MatchEvent): boolean {
+  return !isTeamEvent(event) && event.type !== 'penalty';
+}

@@ -6,7 +6,7 @@ import { getPositionAt, getPositionStartAt } from '../timeline/positions';
 import type { MatchState } from '../types';
 import { ACTION_UNAVAILABLE } from './MatchChange';
 import type { CommandResult } from './MatchChange';
-import { isTeamEvent } from './MatchEvent';
+import { isTimingEvent } from './MatchEvent';
 import type { EventPosition, MatchEvent, TeamEventType } from './MatchEvent';
 import { createEventBase, putEvent } from './recordEdits';
 import type { EventBase } from './recordEdits';
@@ -77,6 +77,10 @@ export function createEventAt(
   return createEvent(state, createEventBase(state.record, at, position), input);
 }
 
+function getLastTimingEventAt({ record }: MatchState): number {
+  return Math.max(...record.events.filter(isTimingEvent).map(({ at }) => at));
+}
+
 /** Records an event as it happens. `at` is the time of the user's tap. */
 export function saveEvent(
   state: MatchState,
@@ -90,16 +94,15 @@ export function saveEvent(
   ) {
     return ACTION_UNAVAILABLE;
   }
-  // Stoppage still works while the confirm of a period's end is open.
-  const at =
-    input.type === 'periodEnd'
-      ? state.record.events.reduce(
-          (latestAt, other) =>
-            isTeamEvent(other) ? latestAt : Math.max(latestAt, other.at),
-          input.at,
-        )
-      : input.at;
-  const event = createEventAt(state, input, at);
+  const tappedEvent = createEventAt(state, input, input.at);
+  // Stoppage works while a confirm is open, and timing events keep their order.
+  const event = isTimingEvent(tappedEvent)
+    ? createEventAt(
+        state,
+        input,
+        Math.max(input.at, getLastTimingEventAt(state)),
+      )
+    : tappedEvent;
   return { kind: 'saved', event, record: putEvent(state.record, event) };
 }
 

@@ -1,7 +1,7 @@
 import { deriveMatchState } from '../deriveMatchState';
 import { describeEvent } from '../report/eventText';
 import { includesCaution, listReclassifiedYellows } from '../rules/cards';
-import { getMinimumSubLimit } from '../rules/substitutions';
+import { countExcessSubstitutions } from '../rules/substitutions';
 import { isOnTimeline, recomputeEventMinutes } from '../timeline/positions';
 import {
   correctClock,
@@ -25,7 +25,7 @@ import { addEvent, saveEvent } from './entryCommands';
 import { isViolation } from './MatchChange';
 import type { CommandResult, MatchChange, RuleViolation } from './MatchChange';
 import type { CardEvent, MatchEvent } from './MatchEvent';
-import { putEvent } from './recordEdits';
+import { findEvent, putEvent } from './recordEdits';
 import { deleteEvent, undoLastEvent } from './removalCommands';
 import { editMatch, setShootoutFirstTeam } from './setupCommands';
 
@@ -91,13 +91,6 @@ function deriveConsistentState(record: MatchRecord, nowMs: number): MatchState {
     : state;
 }
 
-function countExcessSubstitutions(state: MatchState): number {
-  const { subLimit } = state.record.formatSnapshot;
-  return subLimit === null
-    ? 0
-    : Math.max(0, getMinimumSubLimit(state) - subLimit);
-}
-
 function findNewSecondCaution(
   previous: MatchState,
   next: MatchState,
@@ -120,7 +113,7 @@ export function executeCommand(
   if (isViolation(result)) {
     return result;
   }
-  const { kind, event } = result;
+  const { kind } = result;
   const isRemoval = kind === 'undone' || kind === 'deleted';
   const match = deriveConsistentState(result.record, nowMs);
   if (
@@ -130,6 +123,9 @@ export function executeCommand(
   ) {
     return { reason: 'substitutionLimit' };
   }
+  // The stored event can differ from the handler's in its type or position.
+  const event =
+    result.event && (findEvent(match.record, result.event.id) ?? result.event);
   return {
     previous,
     match,

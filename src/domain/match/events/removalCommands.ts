@@ -3,7 +3,7 @@ import { recomputeRecord } from '../timeline/updateTimingEvent';
 import type { MatchRecord, MatchState } from '../types';
 import { ACTION_UNAVAILABLE } from './MatchChange';
 import type { CommandResult } from './MatchChange';
-import { isTeamEvent } from './MatchEvent';
+import { isTeamEvent, isTimingEvent } from './MatchEvent';
 import type { MatchEvent } from './MatchEvent';
 import { findEvent, removeEvent } from './recordEdits';
 
@@ -13,9 +13,9 @@ function removeEvents(
   nowMs: number,
 ): MatchRecord {
   const remaining = events.reduce(removeEvent, record);
-  return events.every(isTeamEvent)
-    ? remaining
-    : recomputeRecord(remaining, nowMs);
+  return events.some(isTimingEvent)
+    ? recomputeRecord(remaining, nowMs)
+    : remaining;
 }
 
 /** Removes the event with the highest `seq`. */

@@ -78,6 +78,9 @@ export function createReportText(state: MatchState, dateText: string): string {
       joinParts(
         `${formatPosition(state, event)} ${getEventName(state, event)}`,
         describeEventDetails(state, event),
+        event.type === 'sinBin' &&
+          state.secondCautions.includes(event) &&
+          'Sent off',
       ),
     );
     return lines.length > 0 ? [title, ...lines] : [];

@@ -15,9 +15,9 @@ const PLAYER_STATUSES = [
   'sentOff',
   'inSameSubstitution',
   'replaced',
-  'cameOn',
   'inSinBin',
   'cautioned',
+  'cameOn',
   // With rolling substitutions, these stand in for `replaced` and `cameOn`.
   'off',
   'on',

@@ -51,9 +51,9 @@ export function getRoundNumber({ kicks }: MatchState): number {
   return Math.floor(kicks.length / 2) + 1;
 }
 
-export function isSuddenDeath(state: MatchState): boolean {
-  return (
-    state.status === 'shootout' &&
-    getRoundNumber(state) > state.record.formatSnapshot.shootoutKickCount
-  );
+/** True if the next kick, or else the deciding one, is in sudden death. */
+export function isSuddenDeath({ record, shootout }: MatchState): boolean {
+  const { shootoutKickCount } = record.formatSnapshot;
+  const kickNumber = shootout.countedKickCount + (shootout.winner ? 0 : 1);
+  return shootoutKickCount === 1 || kickNumber > 2 * shootoutKickCount;
 }

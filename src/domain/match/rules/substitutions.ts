@@ -42,19 +42,34 @@ export function countRemainingSubstitutions(
   state: MatchState,
   team: Team,
 ): number {
-  return getSubstitutionLimit(state) - countSubstitutions(state, team);
+  return Math.max(
+    0,
+    getSubstitutionLimit(state) - countSubstitutions(state, team),
+  );
+}
+
+/** Returns, for each substitution, the lowest `subLimit` that allows it. */
+function listRequiredSubLimits(state: MatchState): number[] {
+  const { extraTimeSubstitutionCount: extraCount } =
+    state.record.formatSnapshot;
+  const counts = { home: 0, away: 0 };
+  return state.substitutions.map(event => {
+    counts[event.team] += 1;
+    const allowance = isAfterRegulation(state, event) ? extraCount : 0;
+    return counts[event.team] - allowance;
+  });
 }
 
 /** Returns the lowest `subLimit` that allows every recorded substitution. */
 export function getMinimumSubLimit(state: MatchState): number {
-  const { extraTimeSubstitutionCount: extraCount } =
-    state.record.formatSnapshot;
-  const counts = { home: 0, away: 0 };
-  return state.substitutions.reduce((limit, event) => {
-    counts[event.team] += 1;
-    const allowance = isAfterRegulation(state, event) ? extraCount : 0;
-    return Math.max(limit, counts[event.team] - allowance);
-  }, 0);
+  return Math.max(0, ...listRequiredSubLimits(state));
+}
+
+export function countExcessSubstitutions(state: MatchState): number {
+  const { subLimit } = state.record.formatSnapshot;
+  return subLimit === null
+    ? 0
+    : listRequiredSubLimits(state).filter(limit => limit > subLimit).length;
 }
 
 /** Returns the per-team window limit, or `Infinity` if there is none. */

@@ -61,10 +61,14 @@ function createRun(
   };
 }
 
+/**
+ * Returns the latest `at` in `run`, the current one. It reads no automatic
+ * position, since re-timing derives those from the result.
+ */
 function getLastEventAt(record: MatchRecord, run: PeriodRun): number {
   return record.events.reduce(
-    (lastAt, { period, isInBreak, at }) =>
-      period === run.period && !isInBreak ? Math.max(lastAt, at) : lastAt,
+    (lastAt, { isMinuteManual, isInBreak, at }) =>
+      isMinuteManual && isInBreak ? lastAt : Math.max(lastAt, at),
     run.startedAt,
   );
 }
@@ -136,6 +140,17 @@ export function findStoppage(
       startEvent.id === event.id || endEvent?.id === event.id,
   );
   return run && stoppage && { ...stoppage, run };
+}
+
+/**
+ * True after a period that another follows whatever the score. A golden goal
+ * entered in that break leaves it true: it can belong to the next period.
+ */
+export function isAwaitingPeriodStart({
+  currentRun,
+  termination,
+}: Timeline): boolean {
+  return currentRun.endEvent !== null && !currentRun.isDecisive && !termination;
 }
 
 /** Returns the start of the stoppage in progress, or null. */

@@ -1,4 +1,5 @@
 import type { FormatRules } from '@domain/format/rulesSchema';
+import type { MatchEvent } from '../events/MatchEvent';
 import type { PeriodRun, Stoppage, Timeline } from './buildTimeline';
 
 type ClockRules = Pick<FormatRules, 'clockStopsForStoppage'>;
@@ -98,4 +99,22 @@ export function getInstantAt(
     toMs = fromMs;
   }
   return run.startedAt;
+}
+
+/**
+ * Returns the event because of which the clock of `run` never reads
+ * `elapsedMs`: an open stoppage before that time, or a correction across it.
+ */
+export function findClockObstacle(
+  rules: ClockRules,
+  run: PeriodRun,
+  elapsedMs: number,
+): MatchEvent | undefined {
+  const atMs = getInstantAt(rules, run, elapsedMs);
+  if (atMs === Infinity) {
+    return run.stoppages.at(-1)?.startEvent;
+  }
+  return getElapsedMs(rules, run, atMs) > elapsedMs
+    ? run.corrections.find(correction => correction.at === atMs)
+    : undefined;
 }

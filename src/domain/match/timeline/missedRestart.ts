@@ -2,13 +2,15 @@ import { MINUTE_MS } from '@domain/duration';
 import { isPlayType } from '../events/MatchEvent';
 import type { MatchEvent } from '../events/MatchEvent';
 import type { MatchState } from '../types';
+import { isAwaitingPeriodStart } from './buildTimeline';
 
 /** A goal or corner up to this long after play halted is just a late tap. */
 const LATE_ENTRY_MS = 2 * MINUTE_MS;
 
-function findHaltEvent({ status, currentRun }: MatchState): MatchEvent | null {
+function findHaltEvent(state: MatchState): MatchEvent | null {
+  const { currentRun } = state;
   if (currentRun.endEvent) {
-    return status === 'halfTime' ? currentRun.endEvent : null;
+    return isAwaitingPeriodStart(state) ? currentRun.endEvent : null;
   }
   const stoppage = currentRun.stoppages.at(-1);
   return stoppage && !stoppage.endEvent ? stoppage.startEvent : null;

@@ -47,18 +47,26 @@ export function getPositionAt(
     : { period: run.period, matchMinute, isInBreak };
 }
 
+function isUntimed({ period, isInBreak }: EventPosition): boolean {
+  return isInBreak || period === 'PENS';
+}
+
+function getMinuteStartMs(run: PeriodRun, matchMinute: number): number {
+  return (matchMinute - run.offsetMin - 1) * MINUTE_MS;
+}
+
 /** Returns the start of `position`, or the nearest instant of its period. */
 export function getPositionStartAt(
   state: MatchState,
-  { period, matchMinute, isInBreak }: EventPosition,
+  position: EventPosition,
   nowMs: number,
 ): number {
-  const run = findRun(state, period) ?? state.currentRun;
+  const run = findRun(state, position.period) ?? state.currentRun;
   const endAtMs = run.endedAt ?? nowMs;
-  if (isInBreak || period === 'PENS') {
+  if (isUntimed(position)) {
     return endAtMs;
   }
-  const elapsedMs = (matchMinute - run.offsetMin - 1) * MINUTE_MS;
+  const elapsedMs = getMinuteStartMs(run, position.matchMinute);
   return Math.min(
     endAtMs,
     getInstantAt(state.record.formatSnapshot, run, elapsedMs),
@@ -77,6 +85,30 @@ export function isOnTimeline(
   return run !== undefined && (!isInBreak || run.endedAt !== null);
 }
 
+/** Returns the fields that the timeline gives an event with a manual position. */
+function getManualFields(
+  state: MatchState,
+  event: MatchEvent,
+  nowMs: number,
+): Pick<MatchEvent, 'at' | 'matchMinute'> {
+  const run = findRun(state, event.period) ?? state.currentRun;
+  const startAtMs = getPositionStartAt(state, event, nowMs);
+  if (isUntimed(event)) {
+    return {
+      at: startAtMs,
+      matchMinute: getMatchMinute(state, run, startAtMs),
+    };
+  }
+  // A clock that was set back starts a minute twice, and either start is valid.
+  const { at, seq, matchMinute } = event;
+  const isAtMinuteStart =
+    at >= run.startedAt &&
+    at <= startAtMs &&
+    getElapsedMs(state.record.formatSnapshot, run, at, seq) ===
+      getMinuteStartMs(run, matchMinute);
+  return { at: isAtMinuteStart ? at : startAtMs, matchMinute };
+}
+
 function getRecomputedFields(
   state: MatchState,
   event: MatchEvent,
@@ -87,7 +119,7 @@ function getRecomputedFields(
     return { matchMinute: getMatchMinute(state, run, event.at, event.seq) };
   }
   return event.isMinuteManual && isOnTimeline(state, event)
-    ? { at: getPositionStartAt(state, event, nowMs) }
+    ? getManualFields(state, event, nowMs)
     : { ...getPositionAt(state, event), isMinuteManual: false };
 }
 

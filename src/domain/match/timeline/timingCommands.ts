@@ -8,9 +8,14 @@ import { createEventBase, findEvent, putEvent } from '../events/recordEdits';
 import { getAvailableActions } from '../rules/availableActions';
 import { countByTeam } from '../rules/outcome';
 import type { MatchState } from '../types';
-import { findRun, findStoppage } from './buildTimeline';
+import { findRun, findStoppage, isAwaitingPeriodStart } from './buildTimeline';
 import { MAX_CLOCK_MS } from './clockDisplay';
-import { getInstantAt, getSignedElapsedMs } from './elapsedTime';
+import {
+  findClockObstacle,
+  getElapsedMs,
+  getInstantAt,
+  getSignedElapsedMs,
+} from './elapsedTime';
 import { updateTimingEvent } from './updateTimingEvent';
 
 const CLOCK_OUT_OF_RANGE: RuleViolation = { reason: 'clockOutOfRange' };
@@ -24,39 +29,37 @@ function isInClockRange(durationMs: number): boolean {
   return durationMs >= 0 && durationMs <= MAX_CLOCK_MS;
 }
 
-function getCurrentElapsedMs(state: MatchState, nowMs: number): number {
-  return getSignedElapsedMs(
-    state.record.formatSnapshot,
-    state.currentRun,
-    nowMs,
-  );
-}
-
-/** Moves the running clock. Earlier events keep their minutes. */
-export function correctClock(
+/** Moves the running clock to `elapsedMs`. Earlier events keep their minutes. */
+function moveClock(
   state: MatchState,
-  { correctionMs }: { correctionMs: number },
+  elapsedMs: number,
   nowMs: number,
 ): CommandResult {
+  const { record, currentRun } = state;
   if (!getAvailableActions(state).clockCorrection) {
     return ACTION_UNAVAILABLE;
   }
-  if (
-    correctionMs < 0 &&
-    getCurrentElapsedMs(state, nowMs) + correctionMs < 0
-  ) {
-    return CLOCK_OUT_OF_RANGE;
-  }
+  const correctionMs =
+    elapsedMs - getSignedElapsedMs(record.formatSnapshot, currentRun, nowMs);
   const event = createEventAt(
     state,
     { type: 'clockCorrection', correctionMs },
     nowMs,
   );
-  return {
-    kind: 'timingUpdated',
-    event,
-    record: putEvent(state.record, event),
-  };
+  return { kind: 'timingUpdated', event, record: putEvent(record, event) };
+}
+
+export function correctClock(
+  state: MatchState,
+  { correctionMs }: { correctionMs: number },
+  nowMs: number,
+): CommandResult {
+  const { record, currentRun } = state;
+  const elapsedMs =
+    getElapsedMs(record.formatSnapshot, currentRun, nowMs) + correctionMs;
+  return elapsedMs >= 0
+    ? moveClock(state, elapsedMs, nowMs)
+    : CLOCK_OUT_OF_RANGE;
 }
 
 export function setClock(
@@ -64,9 +67,8 @@ export function setClock(
   { elapsedMs }: { elapsedMs: number },
   nowMs: number,
 ): CommandResult {
-  const correctionMs = elapsedMs - getCurrentElapsedMs(state, nowMs);
   return isInClockRange(elapsedMs)
-    ? correctClock(state, { correctionMs }, nowMs)
+    ? moveClock(state, elapsedMs, nowMs)
     : CLOCK_OUT_OF_RANGE;
 }
 
@@ -113,7 +115,7 @@ export function setPeriodStart(
 ): CommandResult {
   if (
     period === state.nextPeriod?.period &&
-    getAvailableActions(state).periodStart
+    (getAvailableActions(state).periodStart || isAwaitingPeriodStart(state))
   ) {
     return startNextPeriod(state, elapsedMs, nowMs);
   }
@@ -160,13 +162,9 @@ export function setPeriodEnd(
   nowMs: number,
 ): CommandResult {
   const run = findRun(state, end.period);
-  const event =
-    run?.endedAt === null
-      ? createEventAt(state, { type: 'periodEnd' }, nowMs)
-      : run?.endEvent;
   if (
     !run ||
-    !event ||
+    (!run.endEvent && state.termination) ||
     (nextElapsedMs !== undefined && !mayHaveNextPeriodStarted(state, end))
   ) {
     return ACTION_UNAVAILABLE;
@@ -174,11 +172,15 @@ export function setPeriodEnd(
   if (!isInClockRange(end.elapsedMs)) {
     return CLOCK_OUT_OF_RANGE;
   }
-  const at = getInstantAt(state.record.formatSnapshot, run, end.elapsedMs);
-  const lastStoppage = run.stoppages.at(-1);
-  if (at === Infinity && lastStoppage) {
-    return { reason: 'timingConflict', obstacle: lastStoppage.startEvent };
+  const rules = state.record.formatSnapshot;
+  const obstacle = findClockObstacle(rules, run, end.elapsedMs);
+  if (obstacle) {
+    return { reason: 'timingConflict', obstacle };
   }
+  const at = getInstantAt(rules, run, end.elapsedMs);
+  const event =
+    run.endEvent ??
+    createEventAt(state, { type: 'periodEnd' }, run.endedAt ?? nowMs);
   const ended = updateTimingEvent(state, event, at, nowMs);
   if (isViolation(ended) || nextElapsedMs === undefined) {
     return ended;

@@ -3,7 +3,7 @@ import type { CommandResult } from '../events/MatchChange';
 import { isTeamEvent } from '../events/MatchEvent';
 import type { MatchEvent } from '../events/MatchEvent';
 import { compareInMatchOrder } from '../events/matchOrder';
-import { findEvent, putEvent } from '../events/recordEdits';
+import { putEvent } from '../events/recordEdits';
 import type { MatchRecord, MatchState } from '../types';
 import { recomputeEventMinutes } from './positions';
 
@@ -51,9 +51,5 @@ export function updateTimingEvent(
     putEvent(state.record, { ...event, at }),
     nowMs,
   );
-  return {
-    kind: 'timingUpdated',
-    event: findEvent(record, event.id) ?? null,
-    record,
-  };
+  return { kind: 'timingUpdated', event, record };
 }
