@@ -1,8 +1,10 @@
 import * as z from 'zod';
+import { TIMED_PERIODS } from '@domain/format/periods';
 import { DEFAULT_RULES } from '@domain/format/presets';
-import { createRulesInput, rulesSchema } from '@domain/format/schema';
+import { rulesSchema } from '@domain/format/rulesSchema';
+import { TEAMS } from '@domain/team/teams';
 
-const teamSchema = z.enum(['home', 'away']);
+const teamSchema = z.enum(TEAMS);
 const countsSchema = z.object({ home: z.int(), away: z.int() });
 
 const eventSchema = z.object({
@@ -11,6 +13,7 @@ const eventSchema = z.object({
   team: teamSchema,
   player: z.string().nullish(),
   playerIn: z.string().nullish(),
+  goalType: z.enum(['penalty', 'ownGoal']).nullable().default(null),
   expectedMinuteLabel: z.string(),
 });
 
@@ -21,11 +24,11 @@ export const replaySchema = z.object({
   awayName: z.string(),
   format: z
     .looseObject({})
-    .transform(rules => createRulesInput({ ...DEFAULT_RULES, ...rules }))
+    .transform((rules): unknown => ({ ...DEFAULT_RULES, ...rules }))
     .pipe(rulesSchema),
   periods: z.array(
     z.object({
-      period: z.string(),
+      period: z.enum(TIMED_PERIODS),
       durationSec: z.int().nonnegative().nullable(),
       events: z.array(eventSchema),
     }),
@@ -35,6 +38,8 @@ export const replaySchema = z.object({
     winner: z.enum(['home', 'away', 'draw']),
     score: countsSchema,
     shootoutScore: countsSchema.nullable(),
+    penaltyGoalCount: countsSchema.optional(),
+    ownGoalCount: countsSchema.optional(),
     secondYellowCount: countsSchema,
     dismissalCount: countsSchema,
     substitutionCount: countsSchema,
@@ -42,3 +47,5 @@ export const replaySchema = z.object({
 });
 
 export type Replay = z.output<typeof replaySchema>;
+export type ReplayPeriod = Replay['periods'][number];
+export type ReplayEvent = ReplayPeriod['events'][number];
