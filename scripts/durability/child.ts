@@ -2,7 +2,7 @@ import { openSync, readFileSync, writeSync } from 'node:fs';
 import { createMatchDriver } from '@test/createMatchDriver';
 import { createTestServices } from '@test/createTestServices';
 import { applyStep } from '@test/reliability/applyStep';
-import type { Step } from '@test/reliability/applyStep';
+import type { Step } from '@test/reliability/Step';
 import { getStep } from './getStep';
 import { getRunFiles } from './runFiles';
 
@@ -27,8 +27,14 @@ const driver = createMatchDriver(createTestServices(files.databasePath));
 
 for (let stepIndex = 0; stepIndex < MAX_STEP_COUNT; stepIndex += 1) {
   // A change counts as acknowledged from the moment that a screen could show it.
-  const unsubscribe = driver.store.subscribe(() => acknowledgeStep(stepIndex));
-  if (applyStep(driver, getStep(steps, stepIndex)) === 'failed') {
+  // A clock sample is published before it is stored, and no screen shows it.
+  const step = getStep(steps, stepIndex);
+  const unsubscribe = driver.store.subscribe(() => {
+    if (step.name !== 'shiftWallTime') {
+      acknowledgeStep(stepIndex);
+    }
+  });
+  if (applyStep(driver, step) === 'failed') {
     const { failedWrite, fatalError } = driver.store.getState();
     throw failedWrite?.error ?? fatalError;
   }

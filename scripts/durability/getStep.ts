@@ -1,4 +1,4 @@
-import type { Step } from '@test/reliability/applyStep';
+import type { Step } from '@test/reliability/Step';
 
 /** Indexes `steps` cyclically, so a child on fast storage never exhausts them. */
 export function getStep(steps: readonly Step[], stepIndex: number): Step {

@@ -1,7 +1,14 @@
 import { parseArgs } from 'node:util';
+import {
+  executeMigrationRun,
+  prepareMigrationReference,
+} from './executeMigrationRun';
 import { executeRun } from './executeRun';
+import { runInTemporaryDirectory } from './runFiles';
 
 const CONCURRENT_RUN_COUNT = 2;
+/** One run in this many is killed while it migrates a version 1 file. */
+const MIGRATION_RUN_INTERVAL = 20;
 
 function parseRunCount(): number {
   const { values } = parseArgs({
@@ -14,10 +21,12 @@ function parseRunCount(): number {
   return Number(text);
 }
 
-async function main(): Promise<void> {
+async function main(referenceDirectory: string): Promise<void> {
   const runCount = parseRunCount();
+  const migrationReference = prepareMigrationReference(referenceDirectory);
   let startedCount = 0;
   let failedCount = 0;
+  let interruptedMigrationCount = 0;
   let acknowledgedWriteCount = 0;
   let unacknowledgedWriteCount = 0;
 
@@ -26,6 +35,11 @@ async function main(): Promise<void> {
       startedCount += 1;
       const runNumber = startedCount;
       try {
+        if (runNumber % MIGRATION_RUN_INTERVAL === 1) {
+          const isInterrupted = await executeMigrationRun(migrationReference);
+          interruptedMigrationCount += Number(isInterrupted);
+          continue;
+        }
         const verification = await executeRun(runNumber);
         acknowledgedWriteCount += verification.acknowledgedWriteCount;
         unacknowledgedWriteCount += Number(verification.hasUnacknowledgedWrite);
@@ -43,11 +57,14 @@ async function main(): Promise<void> {
   console.log(
     `Runs killed between a commit and its acknowledgement: ${unacknowledgedWriteCount}`,
   );
+  console.log(
+    `Migrations killed before their commit: ${interruptedMigrationCount} of ${Math.ceil(runCount / MIGRATION_RUN_INTERVAL)}`,
+  );
   console.log(`${runCount - failedCount} passed, ${failedCount} failed`);
   process.exitCode = failedCount > 0 ? 1 : 0;
 }
 
-main().catch((error: Error) => {
+runInTemporaryDirectory(main).catch((error: Error) => {
   console.error(error.message);
   console.error('Usage: npm run test:durability -- [--run-count N]');
   process.exitCode = 2;

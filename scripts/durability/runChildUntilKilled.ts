@@ -5,17 +5,18 @@ import { join } from 'node:path';
 const CHILD_TIMEOUT_MS = 60_000;
 
 /**
- * Starts child.ts on `runDirectory` and sends SIGKILL `killDelayMs` after it
- * reports that it is ready. Rejects if the child ends for any other reason.
+ * Starts `scriptName` on `runDirectory` and sends SIGKILL `killDelayMs` after
+ * it reports that it is ready. Rejects if the child ends for any other reason.
  */
 export async function runChildUntilKilled(
+  scriptName: string,
   runDirectory: string,
   killDelayMs: number,
 ): Promise<void> {
   const child = spawn(
     process.execPath,
     // execArgv holds the TypeScript loader.
-    [...process.execArgv, join(__dirname, 'child.ts'), runDirectory],
+    [...process.execArgv, join(__dirname, scriptName), runDirectory],
     { stdio: ['ignore', 'pipe', 'inherit'], timeout: CHILD_TIMEOUT_MS },
   );
   child.stdout.once('data', () => {

@@ -1,3 +1,5 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
 /** The files that the parent and the child of one run share. */
@@ -15,4 +17,15 @@ export function getRunFiles(runDirectory: string): RunFiles {
     stepsPath: join(runDirectory, 'steps.json'),
     acknowledgementsPath: join(runDirectory, 'acknowledgements'),
   };
+}
+
+export async function runInTemporaryDirectory<Result>(
+  operation: (directory: string) => Promise<Result>,
+): Promise<Result> {
+  const directory = mkdtempSync(join(tmpdir(), 'whistlemark-durability-'));
+  try {
+    return await operation(directory);
+  } finally {
+    rmSync(directory, { recursive: true });
+  }
 }

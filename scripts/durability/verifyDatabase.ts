@@ -1,9 +1,12 @@
 import { isDeepStrictEqual } from 'node:util';
+import { prepareDatabase } from '@data/db/prepareDatabase';
 import { createMatchDriver } from '@test/createMatchDriver';
 import { createTestServices } from '@test/createTestServices';
+import { dumpTables } from '@test/dumpTables';
 import { applyStep } from '@test/reliability/applyStep';
-import type { Step } from '@test/reliability/applyStep';
+import type { Step } from '@test/reliability/Step';
 import { createSnapshot } from '@test/reliability/createSnapshot';
+import { assertIntegrity } from './assertIntegrity';
 import { getStep } from './getStep';
 
 type Snapshot = ReturnType<typeof createSnapshot>;
@@ -19,15 +22,11 @@ function loadSnapshot(databasePath: string): Snapshot {
   const services = createTestServices(databasePath);
   const { sqlConnection } = services;
   try {
-    const driver = createMatchDriver(services);
-    const violations = [
-      ...sqlConnection.executeSql('PRAGMA integrity_check'),
-      ...sqlConnection.executeSql('PRAGMA foreign_key_check'),
-    ].filter(row => row.integrity_check !== 'ok');
-    if (violations.length > 0) {
-      throw new Error(`SQLite reports ${JSON.stringify(violations)}`);
-    }
-    return createSnapshot(driver);
+    prepareDatabase(sqlConnection);
+    assertIntegrity(sqlConnection);
+    // Read first, because a launch stores a new clock sample.
+    const tables = dumpTables(sqlConnection);
+    return createSnapshot(createMatchDriver(services), tables);
   } finally {
     sqlConnection.close();
   }
@@ -64,7 +63,7 @@ export function verifyDatabase(
     const differencesAfter = listDifferences();
     if (differencesBefore.length > 0 && differencesAfter.length > 0) {
       throw new Error(
-        `The file differs from the state before step ${acknowledgedStepCount} (${interruptedStep.kind}) in [${differencesBefore}] and from the state after it in [${differencesAfter}]`,
+        `The file differs from the state before step ${acknowledgedStepCount} (${interruptedStep.name}) in [${differencesBefore}] and from the state after it in [${differencesAfter}]`,
       );
     }
     return {

@@ -12,12 +12,11 @@ function serializeValue(value: unknown): string {
  * Returns every table and the persistent published state, without the random
  * suffixes of ids, so two drivers that made the same changes compare as equal.
  */
-export function createSnapshot({
-  services,
-  store,
-}: MatchDriver): Record<string, unknown> {
+export function createSnapshot(
+  { services, store }: MatchDriver,
+  tables = dumpTables(services.sqlConnection),
+): Record<string, unknown> {
   const snapshot = JSON.parse(serializeValue(getPersistentState(store)));
-  const tables = dumpTables(services.sqlConnection);
   for (const [tableName, rows] of Object.entries(tables)) {
     snapshot[tableName] = rows.map(serializeValue).sort();
   }

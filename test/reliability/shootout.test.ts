@@ -1,3 +1,4 @@
+import { executeCommand } from '@domain/match/events/executeCommand';
 import { startTestMatch } from '../createMatchDriver';
 
 const MAX_KICK_COUNT = 14;
@@ -29,20 +30,27 @@ function findWinnerByBruteForce(kicks, kickCount, kickOrder) {
   return kickOrder[winnerIndex] ?? null;
 }
 
-test.each([
-  [3, ['home', 'away']],
-  [3, ['away', 'home']],
-  [5, ['home', 'away']],
-  [5, ['away', 'home']],
-])(
+// C(2n, n) is the number of ways to be level after n kicks each.
+const LEVEL_COUNTS = { 1: 2, 2: 6, 3: 20, 4: 70, 5: 252 };
+
+test.each(
+  [1, 2, 3, 4, 5].flatMap(kickCount => [
+    [kickCount, ['home', 'away']],
+    [kickCount, ['away', 'home']],
+  ]),
+)(
   'every shootout of %i kicks each in order %j agrees with brute force',
   (shootoutKickCount, kickOrder) => {
     const driver = startTestMatch({ tieBreak: 'pens', shootoutKickCount });
     driver.endPeriods(2);
-    driver.store.actions.setShootoutFirstTeam(kickOrder[0]);
+    driver.dispatchCommand({
+      name: 'setShootoutFirstTeam',
+      team: kickOrder[0],
+    });
+    const at = driver.getNowMs();
     let levelCount = 0;
 
-    function checkContinuations(previousKicks) {
+    function checkContinuations(previousMatch, previousKicks) {
       for (const scored of [true, false]) {
         const kicks = [...previousKicks, scored];
         const expectedWinner = findWinnerByBruteForce(
@@ -50,8 +58,12 @@ test.each([
           shootoutKickCount,
           kickOrder,
         );
-        driver.saveKick(scored);
-        const { status, winner, record } = driver.getMatch();
+        const { match } = executeCommand(
+          previousMatch,
+          { name: 'saveEvent', type: 'penalty', scored, at },
+          at,
+        );
+        const { status, winner, record } = match;
         expect([kicks, record.events.at(-1).team, status, winner]).toEqual([
           kicks,
           kickOrder[previousKicks.length % 2],
@@ -59,18 +71,18 @@ test.each([
           expectedWinner,
         ]);
         if (!expectedWinner && kicks.length < MAX_KICK_COUNT) {
-          checkContinuations(kicks);
+          checkContinuations(match, kicks);
         } else if (!expectedWinner) {
           levelCount += 1;
         }
-        driver.store.actions.undoLastEvent();
       }
     }
 
-    checkContinuations([]);
-    // C(2n, n) ways to be level after n kicks each, times 2 per further round.
+    checkContinuations(driver.getMatch(), []);
+    // Each further round can stay level in two ways.
     expect(levelCount).toBe(
-      shootoutKickCount === 3 ? 20 * 2 ** 4 : 252 * 2 ** 2,
+      LEVEL_COUNTS[shootoutKickCount] *
+        2 ** (MAX_KICK_COUNT / 2 - shootoutKickCount),
     );
   },
 );

@@ -1,133 +1,164 @@
 import fc from 'fast-check';
-import { SHOOTOUT_KICK_COUNTS, TIE_BREAKS } from '@domain/format/types';
-import type { FormatRules } from '@domain/format/types';
-import { MINUTE_MS } from '@domain/match/clock';
-import { TEAMS } from '@domain/match/teams';
-import type { Step } from './applyStep';
+import { MINUTE_MS } from '@domain/duration';
+import type { CommandStep, Step } from './Step';
+import {
+  createSkewedArbitrary,
+  durationMs,
+  offset,
+  roster,
+  ruleChanges,
+  rules,
+  team,
+  teamEventType,
+  text,
+} from './valueArbitraries';
 
-const DAY_MS = 24 * 60 * MINUTE_MS;
+type OmitName<Member> = Member extends unknown ? Omit<Member, 'name'> : never;
 
-/** Draws from `common` four times as often as from `rare`. */
-function createSkewedArbitrary<Common, Rare>(
-  common: fc.Arbitrary<Common>,
-  rare: fc.Arbitrary<Rare>,
-): fc.Arbitrary<Common | Rare> {
-  return fc.oneof({ arbitrary: common, weight: 4 }, rare);
-}
+/** The compiler requires an entry for every name, so for every command. */
+type StepTable<Steps extends Step> = {
+  [Name in Steps['name']]: [
+    weight: number,
+    fields: fc.Arbitrary<OmitName<Extract<Steps, { name: Name }>>>,
+  ];
+};
 
-const rules = fc.record<FormatRules>({
-  halfLengthMin: fc.integer({ min: 1, max: 60 }),
-  clockStopsForStoppage: fc.boolean(),
-  subLimit: createSkewedArbitrary(
-    fc.nat(2),
-    fc.option(fc.nat(20), { freq: 2 }),
-  ),
-  rollingSubs: fc.boolean(),
-  tieBreak: fc.constantFrom(...TIE_BREAKS),
-  etHalfMin: fc.integer({ min: 1, max: 30 }),
-  goldenGoal: fc.boolean(),
-  extraTimeSubstitutionCount: fc.nat(2),
-  shootoutKickCount: fc.constantFrom(...SHOOTOUT_KICK_COUNTS),
-  sinBinEnabled: createSkewedArbitrary(fc.constant(true), fc.constant(false)),
-  sinBinMin: fc.integer({ min: 1, max: 20 }),
-});
-const team = fc.constantFrom(...TEAMS);
-const offset = fc.nat(3);
-const codeUnit = fc.nat(0xffff).map(code => String.fromCharCode(code));
-// Few distinct names, so that cards and substitutions repeat a player.
-const text = createSkewedArbitrary(
-  fc.constantFrom('Sam', ' SAM ', 'sam', 'José', 'JOSE\u0301', ''),
-  fc.string({ unit: codeUnit, maxLength: 50, size: 'max' }),
+const noFields = fc.constant({});
+const positionIndex = fc.nat(30);
+const signedMinutesMs = fc
+  .integer({ min: -90, max: 90 })
+  .map(minutes => minutes * MINUTE_MS);
+// Mostly shorter than `durationMs`, since a repair into the future is refused.
+const elapsedMs = createSkewedArbitrary(fc.nat(3 * MINUTE_MS), durationMs);
+
+const eventInput = fc.oneof(
+  {
+    weight: 20,
+    arbitrary: fc.record({
+      type: teamEventType,
+      team,
+      tapAgeMs: fc.oneof(fc.constant(0), fc.nat(2 * MINUTE_MS)),
+    }),
+  },
+  {
+    weight: 16,
+    arbitrary: fc.record({
+      type: fc.constant('penalty'),
+      scored: fc.boolean(),
+    }),
+  },
+  fc.record({
+    type: fc.constant('matchTermination'),
+    isAbandoned: fc.boolean(),
+  }),
 );
 
-const startMatchStep = fc.record({
-  kind: fc.constant('startMatch'),
-  rules,
-  savesFormat: fc.boolean(),
-  discardsMatch: createSkewedArbitrary(fc.constant(false), fc.boolean()),
-});
-
-const WEIGHTED_STEPS: [number, fc.Arbitrary<Step>][] = [
-  [
-    28,
+const COMMAND_STEPS: Omit<
+  StepTable<CommandStep>,
+  'togglePeriod' | 'toggleStoppage'
+> = {
+  saveEvent: [50, eventInput],
+  addEvent: [8, fc.record({ type: teamEventType, team, positionIndex })],
+  undoLastEvent: [8, noFields],
+  restorePreviousRecord: [6, noFields],
+  deleteEvent: [5, fc.record({ offset })],
+  setEventTeam: [3, fc.record({ offset, team })],
+  setEventPlayer: [
+    26,
     fc.record({
-      kind: fc.constant('teamEvent'),
-      // Few goals, so that many matches are level and reach a tie-break.
-      type: createSkewedArbitrary(
-        fc.constantFrom('yellow', 'subOut', 'sinBin'),
-        fc.constantFrom('goal', 'red', 'corner'),
-      ),
-      team,
-      tapAgeMs: fc.nat(2 * MINUTE_MS),
-    }),
-  ],
-  [
-    24,
-    fc.record({
-      kind: fc.constant('namePlayer'),
       offset,
       field: createSkewedArbitrary(
         fc.constant('player'),
         fc.constant('playerIn'),
       ),
-      name: text,
+      text,
     }),
   ],
-  [
-    14,
-    fc.record({
-      kind: fc.constant('advanceClock'),
-      durationMs: createSkewedArbitrary(
-        fc.integer({ min: -3 * MINUTE_MS, max: 10 * MINUTE_MS }),
-        fc.integer({ min: -DAY_MS, max: DAY_MS }),
-      ),
-    }),
-  ],
-  [18, fc.constant({ kind: 'togglePeriod' })],
-  [24, fc.record({ kind: fc.constant('kick'), scored: fc.boolean() })],
-  [8, fc.constant({ kind: 'toggleStoppage' })],
-  [8, fc.constant({ kind: 'undo' })],
-  [8, startMatchStep],
-  [3, fc.constant({ kind: 'relaunch' })],
-  [
-    4,
-    fc.record({
-      kind: fc.constant('correctClock'),
-      minutes: fc.constantFrom(1, -1),
-    }),
-  ],
-  [
-    3,
-    fc.record({
-      kind: fc.constant('describeStoppage'),
-      offset,
-      team: fc.constantFrom(null, ...TEAMS),
-      note: text,
-    }),
-  ],
-  [3, fc.record({ kind: fc.constant('returnPlayer'), offset })],
-  [6, fc.record({ kind: fc.constant('setShootoutFirstTeam'), team })],
-  [2, fc.constant({ kind: 'terminateMatch' })],
-  [
+  setEventPosition: [5, fc.record({ offset, positionIndex })],
+  setGoalType: [
     2,
     fc.record({
-      kind: fc.constant('saveFormat'),
-      rules,
-      offset: fc.oneof(offset, fc.constant(null)),
+      offset,
+      goalType: fc.constantFrom(null, 'penalty', 'ownGoal'),
     }),
   ],
-  [1, fc.record({ kind: fc.constant('deleteFormat'), offset })],
-  [1, fc.record({ kind: fc.constant('deleteMatch'), offset })],
-];
+  setCardReason: [1, fc.record({ offset, note: text })],
+  setStoppageDetails: [
+    2,
+    fc.record({ offset, team: fc.option(team), note: text }),
+  ],
+  toggleKick: [5, fc.record({ offset })],
+  markSinBinReturned: [3, fc.record({ offset })],
+  correctClock: [
+    2,
+    fc.record({ correctionMs: fc.constantFrom(MINUTE_MS, -MINUTE_MS) }),
+  ],
+  setClock: [2, fc.record({ elapsedMs })],
+  setStoppageLength: [5, fc.record({ offset, lengthMs: elapsedMs })],
+  setPeriodStart: [6, fc.record({ offset, elapsedMs })],
+  setPeriodEnd: [
+    8,
+    fc.record({
+      offset,
+      elapsedMs,
+      nextElapsedMs: fc.option(elapsedMs, { freq: 2, nil: undefined }),
+    }),
+  ],
+  editMatch: [
+    5,
+    fc.record({
+      rules: ruleChanges,
+      setup: fc.record({
+        homeName: fc.constantFrom('Riverside', 'Albion'),
+        rosters: fc.record({ home: roster, away: roster }),
+      }),
+    }),
+  ],
+  setShootoutFirstTeam: [5, fc.record({ team })],
+};
 
-export const stepArbitrary: fc.Arbitrary<Step> = fc.oneof(
-  ...WEIGHTED_STEPS.map(([weight, arbitrary]) => ({ weight, arbitrary })),
+const startMatchFields = fc.record({
+  rules,
+  savesFormat: fc.boolean(),
+  discardsMatch: createSkewedArbitrary(fc.constant(false), fc.boolean()),
+});
+
+const ALL_STEPS: StepTable<Step> = {
+  ...COMMAND_STEPS,
+  togglePeriod: [24, noFields],
+  toggleStoppage: [10, noFields],
+  advanceClock: [30, fc.record({ durationMs })],
+  shiftWallTime: [2, fc.record({ offsetMs: signedMinutesMs })],
+  reboot: [1, fc.record({ durationMs })],
+  relaunch: [3, noFields],
+  startMatch: [8, startMatchFields],
+  saveFormat: [2, fc.record({ rules, offset: fc.option(offset, { freq: 2 }) })],
+  deleteFormat: [1, fc.record({ offset })],
+  deleteMatch: [1, fc.record({ offset })],
+  setKeepsScreenOn: [1, fc.record({ keepsScreenOn: fc.boolean() })],
+  saveSetupDraft: [1, fc.record({ draft: fc.option(text) })],
+};
+
+export const COMMAND_NAMES = Object.keys(COMMAND_STEPS);
+
+function createStepArbitrary(
+  name: string,
+  fields: fc.Arbitrary<object>,
+): fc.Arbitrary<Step> {
+  return fields.map(values => ({ name, ...values }) as Step);
+}
+
+const stepArbitrary: fc.Arbitrary<Step> = fc.oneof(
+  ...Object.entries(ALL_STEPS).map(([name, [weight, fields]]) => ({
+    weight,
+    arbitrary: createStepArbitrary(name, fields),
+  })),
 );
 
-/** A kick-off under a random format, followed by up to 120 random steps. */
+/** A kick-off under a random format, followed by up to 200 random steps. */
 export const stepSequenceArbitrary: fc.Arbitrary<Step[]> = fc
   .tuple(
-    startMatchStep,
-    fc.array(stepArbitrary, { maxLength: 120, size: 'max' }),
+    createStepArbitrary('startMatch', startMatchFields),
+    fc.array(stepArbitrary, { maxLength: 200, size: 'max' }),
   )
   .map(([firstStep, steps]) => [firstStep, ...steps]);

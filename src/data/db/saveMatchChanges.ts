@@ -1,3 +1,4 @@
+import { formatSchema } from '@domain/format/rulesSchema';
 import type { MatchEvent } from '@domain/match/events/MatchEvent';
 import { getMatchResult } from '@domain/match/report/result';
 import type { SinBin } from '@domain/match/rules/sinBins';
@@ -7,6 +8,9 @@ import { TEAMS } from '@domain/team/teams';
 import { defineTable } from './defineTable';
 import type { Table } from './defineTable';
 import type { SqlConnection } from './SqlConnection';
+
+// A fixed key order gives equal snapshots equal JSON.
+const FORMAT_FIELDS = formatSchema.keyof().options;
 
 const MATCH_COLUMNS = [
   'createdAt',
@@ -81,7 +85,7 @@ function getMatchRow(state: MatchState): MatchRow {
   return {
     id: record.id,
     createdAt: record.createdAt,
-    formatSnapshot: record.formatSnapshot,
+    formatSnapshot: JSON.stringify(record.formatSnapshot, FORMAT_FIELDS),
     homeName: record.homeName,
     awayName: record.awayName,
     homeKitColor: record.kitColors.home,
