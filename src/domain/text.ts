@@ -1,3 +1,5 @@
+import { memoizeByText } from './memoizeByText';
+
 // Babel expands each \p{…} escape into as much as 8 KB of code point ranges, so
 // every Unicode class is defined once, in this module.
 const LETTER = /\p{L}/u;
@@ -50,7 +52,7 @@ export function countCharacters(text: string): number {
 }
 
 /** Returns the key by which two spellings of a name compare as equal. */
-export function getNameKey(name: string): string {
+export const getNameKey = memoizeByText((name): string => {
   return (
     name
       .normalize('NFKC')
@@ -66,7 +68,7 @@ export function getNameKey(name: string): string {
       .replace(/i\u0307/g, 'i')
       .normalize('NFC')
   );
-}
+});
 
 export function hasLetter(text: string): boolean {
   return LETTER.test(text);

@@ -19,20 +19,28 @@ interface Player extends PlayerLabelParts {
 const SHIRT_NUMBER_SCORE = 3.5;
 
 function createPlayer(label: string): Player {
-  return { ...parsePlayerLabel(label), label };
+  const { shirtNumber, name } = parsePlayerLabel(label);
+  return { shirtNumber, name, label };
 }
 
-/** Returns the only player that the strictest satisfied condition selects. */
-function findEqualPlayer(
-  typed: Player,
-  players: readonly Player[],
-): Player | undefined {
+/**
+ * Returns the one of `knownLabels` that `text` identifies: the only player that
+ * the strictest satisfied condition selects.
+ */
+export function findKnownLabel(
+  text: string,
+  knownLabels: readonly string[],
+): string | undefined {
+  if (knownLabels.includes(text)) {
+    return text;
+  }
+  const typed = createPlayer(text);
+  const players = [...new Set(knownLabels)].map(createPlayer);
   const hasEqualName = (player: Player): boolean =>
     getNameKey(player.name) === getNameKey(typed.name);
   const hasEqualNumber = (player: Player): boolean =>
     player.shirtNumber === typed.shirtNumber;
   const conditions: ((player: Player) => boolean)[] = [
-    player => player.label === typed.label,
     player => typed.name === '' && player.label === formatPlayerLabel(typed),
     player => getNameKey(player.label) === getNameKey(typed.label),
     player => hasEqualName(player) && hasEqualNumber(player),
@@ -42,7 +50,7 @@ function findEqualPlayer(
   const equalPlayers = conditions
     .map(condition => players.filter(condition))
     .find(selectedPlayers => selectedPlayers.length > 0);
-  return equalPlayers?.length === 1 ? equalPlayers[0] : undefined;
+  return equalPlayers?.length === 1 ? equalPlayers[0]?.label : undefined;
 }
 
 function scoreCandidate(typed: Player, player: Player): number {
@@ -60,17 +68,19 @@ export function resolvePlayerLabel(
   text: string,
   knownLabels: readonly string[],
 ): PlayerResolution {
-  const typed = createPlayer(text);
-  const players = Array.from(new Set(knownLabels), createPlayer);
-  const equalPlayer = findEqualPlayer(typed, players);
-  if (equalPlayer !== undefined) {
-    return { label: equalPlayer.label, isKnown: true, candidateLabels: [] };
+  const knownLabel = findKnownLabel(text, knownLabels);
+  if (knownLabel !== undefined) {
+    return { label: knownLabel, isKnown: true, candidateLabels: [] };
   }
+  const typed = createPlayer(text);
   return {
     label: typed.name === '' ? formatPlayerLabel(typed) : text,
     isKnown: false,
-    candidateLabels: players
-      .map(player => ({ ...player, score: scoreCandidate(typed, player) }))
+    candidateLabels: [...new Set(knownLabels)]
+      .map(label => ({
+        label,
+        score: scoreCandidate(typed, createPlayer(label)),
+      }))
       .filter(({ score }) => score > 0)
       .sort((first, second) => second.score - first.score)
       .map(({ label }) => label),
