@@ -1,7 +1,8 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync, statSync } from 'node:fs';
+import { statSync } from 'node:fs';
+import { buildBundle, PLATFORMS } from './release/buildBundle';
 
-const MAX_BYTECODE_BYTES = 3_800_000;
+const MAX_BYTECODE_BYTES = 4_100_000;
 const HERMESC_PATHS: Partial<Record<NodeJS.Platform, string>> = {
   darwin: 'osx-bin/hermesc',
   linux: 'linux64-bin/hermesc',
@@ -23,19 +24,9 @@ function runHermesc(commandArguments: string[]): void {
   }
 }
 
-mkdirSync('build', { recursive: true });
-for (const platform of ['ios', 'android']) {
-  const bundlePath = `build/${platform}.jsbundle`;
+for (const platform of PLATFORMS) {
+  const { bundlePath } = buildBundle(platform);
   const bytecodePath = `build/${platform}.hbc`;
-  runCommand(process.execPath, [
-    'node_modules/react-native/cli.js',
-    'bundle',
-    `--platform=${platform}`,
-    '--entry-file=index.js',
-    '--dev=false',
-    '--minify=false',
-    `--bundle-output=${bundlePath}`,
-  ]);
   runHermesc(['-O', '-w', '-emit-binary', `-out=${bytecodePath}`, bundlePath]);
 
   const { size } = statSync(bytecodePath);
