@@ -47,13 +47,14 @@ export function prepareMigrationReference(
  * true if SIGKILL arrived before the commit.
  */
 export function executeMigrationRun(
+  scriptPath: string,
   reference: MigrationReference,
 ): Promise<boolean> {
   return runInTemporaryDirectory(async runDirectory => {
     const { databasePath } = getRunFiles(runDirectory);
     copyFileSync(reference.version1Path, databasePath);
     await runChildUntilKilled(
-      'migrationChild.ts',
+      scriptPath,
       runDirectory,
       Math.random() * reference.durationMs,
     );

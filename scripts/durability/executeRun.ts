@@ -12,7 +12,10 @@ const SEQUENCE_COUNT = 10;
 const MAX_KILL_DELAY_MS = 300;
 
 /** Plays the steps of `seed` in a child, kills it, and verifies its database. */
-export function executeRun(seed: number): Promise<Verification> {
+export function executeRun(
+  scriptPath: string,
+  seed: number,
+): Promise<Verification> {
   return runInTemporaryDirectory(async runDirectory => {
     const files = getRunFiles(runDirectory);
     const steps: Step[] = fc
@@ -24,7 +27,7 @@ export function executeRun(seed: number): Promise<Verification> {
       .flat();
     writeFileSync(files.stepsPath, JSON.stringify(steps));
     await runChildUntilKilled(
-      'child.ts',
+      scriptPath,
       runDirectory,
       randomInt(MAX_KILL_DELAY_MS),
     );

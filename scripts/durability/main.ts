@@ -1,4 +1,5 @@
 import { parseArgs } from 'node:util';
+import { bundleChildScript } from './bundleChildScript';
 import {
   executeMigrationRun,
   prepareMigrationReference,
@@ -21,9 +22,14 @@ function parseRunCount(): number {
   return Number(text);
 }
 
-async function main(referenceDirectory: string): Promise<void> {
+async function main(sharedDirectory: string): Promise<void> {
   const runCount = parseRunCount();
-  const migrationReference = prepareMigrationReference(referenceDirectory);
+  const childPath = await bundleChildScript('child', sharedDirectory);
+  const migrationChildPath = await bundleChildScript(
+    'migrationChild',
+    sharedDirectory,
+  );
+  const migrationReference = prepareMigrationReference(sharedDirectory);
   let startedCount = 0;
   let failedCount = 0;
   let interruptedMigrationCount = 0;
@@ -36,11 +42,14 @@ async function main(referenceDirectory: string): Promise<void> {
       const runNumber = startedCount;
       try {
         if (runNumber % MIGRATION_RUN_INTERVAL === 1) {
-          const isInterrupted = await executeMigrationRun(migrationReference);
+          const isInterrupted = await executeMigrationRun(
+            migrationChildPath,
+            migrationReference,
+          );
           interruptedMigrationCount += Number(isInterrupted);
           continue;
         }
-        const verification = await executeRun(runNumber);
+        const verification = await executeRun(childPath, runNumber);
         acknowledgedWriteCount += verification.acknowledgedWriteCount;
         unacknowledgedWriteCount += Number(verification.hasUnacknowledgedWrite);
       } catch (error) {

@@ -1,24 +1,21 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { join } from 'node:path';
 
 const CHILD_TIMEOUT_MS = 60_000;
 
 /**
- * Starts `scriptName` on `runDirectory` and sends SIGKILL `killDelayMs` after
+ * Starts `scriptPath` on `runDirectory` and sends SIGKILL `killDelayMs` after
  * it reports that it is ready. Rejects if the child ends for any other reason.
  */
 export async function runChildUntilKilled(
-  scriptName: string,
+  scriptPath: string,
   runDirectory: string,
   killDelayMs: number,
 ): Promise<void> {
-  const child = spawn(
-    process.execPath,
-    // execArgv holds the TypeScript loader.
-    [...process.execArgv, join(__dirname, scriptName), runDirectory],
-    { stdio: ['ignore', 'pipe', 'inherit'], timeout: CHILD_TIMEOUT_MS },
-  );
+  const child = spawn(process.execPath, [scriptPath, runDirectory], {
+    stdio: ['ignore', 'pipe', 'inherit'],
+    timeout: CHILD_TIMEOUT_MS,
+  });
   child.stdout.once('data', () => {
     setTimeout(() => child.kill('SIGKILL'), killDelayMs);
   });

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { createMatchDriver } from '../createMatchDriver';
 import type { MatchDriver } from '../createMatchDriver';
+import { flushPromises } from '../flushPromises';
 import type { Step } from './Step';
 import { stepSequenceArbitrary } from './stepArbitraries';
 
@@ -28,6 +29,8 @@ export function assertProperty(
       }
     } finally {
       driver.services.sqlConnection.close();
+      // libsql frees its native memory only between turns of the event loop.
+      await flushPromises();
     }
   });
   return fc.assert(property, PROPERTY_PARAMETERS);
