@@ -14,10 +14,15 @@ export interface TouchPoint {
   timestampMs: number;
 }
 
+interface Press extends TouchPoint {
+  controlId: string;
+  repeatIntervalMs: number;
+}
+
 /** Increases with each ignored press. Only the notice subscribes to it. */
 export const useIgnoredPressCount = create(() => 0);
 
-let lastPress: (TouchPoint & { controlId: string }) | null = null;
+let lastPress: Press | null = null;
 
 /** Returns null for a keyboard or screen reader press, which has no position. */
 export function getTouchPoint(
@@ -41,7 +46,7 @@ function isDoubleTap(
   }
   const intervalMs = Math.abs(point.timestampMs - lastPress.timestampMs);
   return controlId === lastPress.controlId
-    ? intervalMs < repeatIntervalMs
+    ? intervalMs < Math.max(repeatIntervalMs, lastPress.repeatIntervalMs)
     : intervalMs < DOUBLE_TAP_INTERVAL_MS &&
         Math.hypot(point.x - lastPress.x, point.y - lastPress.y) <=
           DOUBLE_TAP_DISTANCE;
@@ -57,6 +62,6 @@ export function acceptPress(
     useIgnoredPressCount.setState(count => count + 1, true);
     return false;
   }
-  lastPress = point && { ...point, controlId };
+  lastPress = point && { ...point, controlId, repeatIntervalMs };
   return true;
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
@@ -34,6 +35,8 @@ export function Screen<Step>({
 }: ScreenProps<Step>): ReactNode {
   const styles = useStyles();
   const navigation = useStackNavigation();
+  // A sheet on a covered screen would consume Android's back button.
+  const isFocused = useIsFocused();
   const [footerHeight, setFooterHeight] = useState(0);
   useEffect(
     () => navigation.addListener('blur', closeSheet),
@@ -64,7 +67,7 @@ export function Screen<Step>({
           </View>
         )}
       </SafeAreaView>
-      {step !== null && (
+      {step !== null && isFocused && (
         <Sheet
           footerHeight={isFooterCovered ? 0 : footerHeight}
           onClose={closeSheet}

@@ -1,5 +1,5 @@
 import type { ReactNode, Ref } from 'react';
-import { Keyboard, TextInput } from 'react-native';
+import { TextInput } from 'react-native';
 import type { TextInputProps } from 'react-native';
 import { useTouchGuard } from '../hooks/useTouchGuard';
 import {
@@ -13,7 +13,8 @@ import {
   usePalette,
 } from '../theme';
 
-export interface TextFieldProps extends TextInputProps {
+// The tap guard owns `onFocus`.
+export interface TextFieldProps extends Omit<TextInputProps, 'onFocus'> {
   accessibilityLabel: string;
   hasError?: boolean;
   ref?: Ref<TextInput>;
@@ -35,7 +36,7 @@ export function TextField({
       maxFontSizeMultiplier={useMaxTextScale('body')}
       placeholderTextColor={usePalette().text.secondary.color}
       onStartShouldSetResponderCapture={captureTouch}
-      onFocus={() => acceptTouch() || Keyboard.dismiss()}
+      onFocus={event => acceptTouch() || event.currentTarget.blur()}
       style={[styles.input, hasError && styles.invalid, style]}
       {...props}
     />

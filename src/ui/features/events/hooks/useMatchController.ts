@@ -1,5 +1,7 @@
-import { createContext, useContext, useMemo } from 'react';
+import { createContext, useContext, useEffect, useMemo, useRef } from 'react';
+import { shallow } from 'zustand/vanilla/shallow';
 import type { StoreCommand } from '@data/store/matchActions';
+import { selectIsWriteLocked } from '@data/store/selectors';
 import { isViolation } from '@domain/match/events/MatchChange';
 import { needsConfirmation } from '@domain/match/events/needsConfirmation';
 import { findEvent } from '@domain/match/events/recordEdits';
@@ -42,6 +44,18 @@ export function useNewMatchController(
   { step, showStep }: SheetController<MatchStep>,
 ): MatchController {
   const { store } = useServices();
+  const dispatchedCommandRef = useRef<StoreCommand>(null);
+  // A step can be invalid for the next state, so every commit closes the sheet.
+  // One that this controller dispatched shows its next step in the same render.
+  useEffect(
+    () =>
+      store.subscribe((state, previous) => {
+        if (state.match !== previous.match) {
+          showStep(null);
+        }
+      }),
+    [showStep, store],
+  );
   // A confirm describes one state, so it does not outlast another command.
   const getRetainedStep = useStableCallback(() =>
     step?.kind === 'confirm' ? null : step,
@@ -65,6 +79,13 @@ export function useNewMatchController(
       if (isViolation(preview)) {
         return getViolationMessage(match, preview);
       }
+      if (selectIsWriteLocked(store.getState())) {
+        // Closing loses no input if the failed write already holds `command`.
+        if (shallow(command, dispatchedCommandRef.current)) {
+          showStep(null);
+        }
+        return undefined;
+      }
       const isConfirmed = step?.kind === 'confirm' && step.command === command;
       if (!isConfirmed && needsConfirmation(preview, store.getNowMs())) {
         showStep({
@@ -74,6 +95,7 @@ export function useNewMatchController(
           cancelStep: getRetainedStep(),
         });
       } else {
+        dispatchedCommandRef.current = command;
         store.actions.dispatchCommand(command, {
           onCommit: () => showStep(getNextStep(preview.match)),
         });

@@ -1,15 +1,15 @@
 import { useCallback } from 'react';
 import { getAvailableActions } from '@domain/match/rules/availableActions';
 import type { TappableProps } from '@ui/shared/components/Tappable';
-import { REPEAT_INTERVAL_MS } from '@ui/shared/tapGuard';
+import {
+  DOUBLE_TAP_INTERVAL_MS,
+  REPEAT_INTERVAL_MS,
+} from '@ui/shared/tapGuard';
 import type { MatchFooterProps } from '../components/MatchScreen';
 import { useMatchController } from './useMatchController';
 
 type UndoButtonProps = Required<
-  Pick<
-    TappableProps,
-    'onPress' | 'isDisabled' | 'isWrite' | 'groupId' | 'repeatIntervalMs'
-  >
+  Pick<TappableProps, 'onPress' | 'isDisabled' | 'isWrite' | 'repeatIntervalMs'>
 >;
 
 /** Returns the props of a footer's Undo, which only closes a resting step. */
@@ -30,7 +30,8 @@ export function useUndoButton({
     isDisabled: !hasRestingStep && !getAvailableActions(match).undo,
     isWrite: !hasRestingStep,
     // A cancel and an undo are different actions, so neither repeats the other.
-    groupId: hasRestingStep ? 'cancel' : 'undo',
-    repeatIntervalMs: REPEAT_INTERVAL_MS,
+    repeatIntervalMs: hasRestingStep
+      ? DOUBLE_TAP_INTERVAL_MS
+      : REPEAT_INTERVAL_MS,
   };
 }

@@ -5,6 +5,7 @@ import { FieldError } from '@ui/shared/components/FieldError';
 import { ConfirmStep } from '@ui/shared/sheets/ConfirmStep';
 import { useStepCommand } from '../hooks/useStepCommand';
 import type { StepProps } from '../steps/MatchStep';
+import { getStepAfterPlayers } from '../steps/stepSelectors';
 import { checkSavedPlayer, getStepAfterName } from './nameQuestions';
 
 /** Asks whether a name, already saved as typed, means a known player. */
@@ -32,6 +33,7 @@ export function PlayerIdentityStep({
       cancelLabel="No"
       onAccept={() => selectPlayer(likeliestLabel)}
       onCancel={() => showStep(getStepAfterName(match, step))}
+      onClose={() => showStep(getStepAfterPlayers(match, step.playerStep))}
     >
       {otherLabels.map(label => (
         <Button

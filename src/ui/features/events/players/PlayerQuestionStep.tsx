@@ -4,6 +4,7 @@ import { ConfirmStep } from '@ui/shared/sheets/ConfirmStep';
 import { describePlayerStatus } from '../getViolationMessage';
 import { useMatchController } from '../hooks/useMatchController';
 import type { StepProps } from '../steps/MatchStep';
+import { getStepAfterPlayers } from '../steps/stepSelectors';
 import { checkSavedPlayer } from './nameQuestions';
 
 /** Asks about a saved player whom the rules allow but make unlikely. */
@@ -18,6 +19,8 @@ export function PlayerQuestionStep({
     return null;
   }
   const message = describePlayerStatus(check.label, check.question);
+  const closeStep = (): void =>
+    showStep(getStepAfterPlayers(match, playerStep));
 
   return isCardEvent(check.event) && check.event.type !== 'sinBin' ? (
     <ConfirmStep
@@ -27,6 +30,7 @@ export function PlayerQuestionStep({
       cancelLabel="Keep it"
       onAccept={() => submitCommand({ name: 'deleteEvent', eventId }, null)}
       onCancel={() => showStep(nextStep)}
+      onClose={closeStep}
     />
   ) : (
     <ConfirmStep
@@ -42,6 +46,7 @@ export function PlayerQuestionStep({
           playerStep,
         )
       }
+      onClose={closeStep}
     />
   );
 }

@@ -25,7 +25,7 @@ import { layout } from '@ui/shared/theme';
 import { DeleteKey, DigitKeys } from '../components/DigitKeys';
 import { useStepCommand } from '../hooks/useStepCommand';
 import type { MatchStep, StepProps } from '../steps/MatchStep';
-import { getRestartStep } from '../steps/stepSelectors';
+import { getStepAfterPlayers } from '../steps/stepSelectors';
 import { TextEntry } from '../steps/TextEntry';
 import { GoalTypeButtons } from './GoalTypeButtons';
 import { getStepAfterName } from './nameQuestions';
@@ -64,7 +64,7 @@ export function PlayerStep({
   const fields = getPlayerFields(event);
   const nextField = origin !== 'editor' && fields[fields.indexOf(field) + 1];
   const editorStep: MatchStep = { kind: 'editor', eventId };
-  const closeStep = origin === 'entry' ? getRestartStep(match, eventId) : null;
+  const closeStep = getStepAfterPlayers(match, step);
   const exitStep = origin === 'editor' ? editorStep : closeStep;
   const forwardStep = nextField ? { ...step, field: nextField } : exitStep;
 

@@ -32,7 +32,11 @@ export function TextEntry({
   const isWriteLocked = useContext(WriteLockContext);
   return (
     <>
-      <FieldError message={errorMessage} />
+      <FieldError
+        message={
+          isWriteLocked ? 'Tap Retry or Dismiss to carry on.' : errorMessage
+        }
+      />
       <View style={layout.buttonRow}>
         <TextField
           {...props}

@@ -3,13 +3,10 @@ import type { MatchEvent } from '@domain/match/events/MatchEvent';
 import { getPlayer, getPlayerFields } from '@domain/match/rules/knownPlayers';
 import { findMissedRestart } from '@domain/match/timeline/missedRestart';
 import type { MatchState } from '@domain/match/types';
-import type { MatchStep } from './MatchStep';
+import type { MatchStep, PlayerStepState } from './MatchStep';
 
 /** Returns the question that the new event `eventId` raises, if any. */
-export function getRestartStep(
-  match: MatchState,
-  eventId: string,
-): MatchStep | null {
+function getRestartStep(match: MatchState, eventId: string): MatchStep | null {
   const haltEvent = findMissedRestart(match, eventId);
   return haltEvent && { kind: 'restart', eventId: haltEvent.id };
 }
@@ -23,6 +20,14 @@ export function getStepAfterEntry(match: MatchState): MatchStep | null {
   return isPlayerEvent(event)
     ? { kind: 'player', eventId: event.id, field: 'player', origin: 'entry' }
     : getRestartStep(match, event.id);
+}
+
+/** Returns the step that follows closing a player step or one of its questions. */
+export function getStepAfterPlayers(
+  match: MatchState,
+  { eventId, origin }: PlayerStepState,
+): MatchStep | null {
+  return origin === 'entry' ? getRestartStep(match, eventId) : null;
 }
 
 /** Returns the step that a tap on the row of `event` opens. */

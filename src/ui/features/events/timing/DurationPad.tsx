@@ -40,7 +40,12 @@ export function DurationPad({
   ...props
 }: DurationPadProps): ReactNode {
   const pad = usePadDigits(convertToDigits(initialMs), 5);
-  const [isNegative = initialMs < 0, setIsNegative] = useState<boolean>();
+  const isInitiallyNegative = initialMs < 0;
+  const [isNegative, setIsNegative] = useState(isInitiallyNegative);
+  // Like the digits, the sign follows a running clock only until the first edit.
+  if (!pad.isEdited && isNegative !== isInitiallyNegative) {
+    setIsNegative(isInitiallyNegative);
+  }
   const [errorMessage, setErrorMessage] = useState<string>();
   const digits = pad.digits.padStart(4, '0');
   const [minutes, seconds] = [digits.slice(0, -2), digits.slice(-2)];
