@@ -49,6 +49,7 @@ test('index.js registers a root that creates the tables and shows Home', async (
     'formats',
     'matches',
     'period_runs',
+    'preferences',
     'rosters',
     'sin_bins',
   ]);

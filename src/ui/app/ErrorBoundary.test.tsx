@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
 import { startTestMatch } from '@test/createMatchDriver';
-import { dumpTables } from '@test/dumpTables';
+import { createTestServices } from '@test/createTestServices';
+import { dumpDatabase, dumpTables } from '@test/dumpTables';
 import { failNextCommit } from '@test/failNextCommit';
+import { loadFixture } from '@test/loadFixture';
 import {
   expectEvents,
   expectText,
@@ -29,6 +31,22 @@ test('Retry opens a database that failed to open', async () => {
   executeSql.mockRestore();
   await pressElements('error-retry', 'home-resume');
   expectEvents(/Goal/);
+});
+
+test('a failed migration leaves version 1 intact, and Retry completes it', async () => {
+  const services = createTestServices();
+  const { sqlConnection } = services;
+  loadFixture(sqlConnection, 'schemaVersion1');
+  const expectedDatabase = dumpDatabase(sqlConnection);
+  // SQLite raises the limit to the current size, so the file cannot grow.
+  sqlConnection.executeSql('PRAGMA max_page_count = 1');
+  await renderApp({ services });
+  expectText('error-screen', /storage is full.*Nothing has been deleted/);
+  expect(dumpDatabase(sqlConnection)).toEqual(expectedDatabase);
+  sqlConnection.executeSql('PRAGMA max_page_count = 1000');
+  await pressElements('error-retry');
+  expectText('home-resume', 'Riverside');
+  expectText('home-earlier-match', 'on penalties');
 });
 
 test('a newer schema asks for an update and changes nothing', async () => {

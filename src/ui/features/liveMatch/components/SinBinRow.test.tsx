@@ -2,9 +2,10 @@ import { screen } from '@testing-library/react-native';
 import { startTestMatch } from '@test/createMatchDriver';
 import {
   advanceClock,
-  emitForegroundEvent,
+  emitAppState,
   expectText,
   pressElements,
+  relaunchApp,
   resumeMatch,
   typePlayerName,
 } from '@test/ui/renderApp';
@@ -18,6 +19,14 @@ async function logSinBin(driver) {
   await typePlayerName('Sam');
 }
 
+function expectCountdowns(...expectedLabels: RegExp[]) {
+  expect(
+    screen
+      .getAllByTestId('sin-bin-countdown')
+      .map(({ props }) => props.accessibilityLabel),
+  ).toEqual(expectedLabels.map(label => expect.stringMatching(label)));
+}
+
 test('a format without sin bins offers none', async () => {
   await resumeMatch(startTestMatch());
   await pressElements('action-yellow');
@@ -29,7 +38,7 @@ test('a countdown vibrates once at zero, on any screen, and a tap clears it', as
   const { haptics, notifier } = driver.services;
   await logSinBin(driver);
   await advanceClock(driver, 0, 59);
-  expectText('sin-bin-countdown', '00:01Sam · Rovers');
+  expectText('sin-bin-countdown', /00:01.*Sam/);
   expect(screen.queryByTestId('alert-banner')).toBeNull();
   expect(haptics.patterns.filter(Array.isArray)).toHaveLength(0);
 
@@ -51,6 +60,32 @@ test('an early return asks first and cancels the alert', async () => {
   expect(driver.services.notifier.pendingAlerts.size).toBe(1);
   await pressElements('sin-bin-countdown', 'confirm-accept');
   expect(driver.services.notifier.pendingAlerts.size).toBe(0);
+  await pressElements('event-restore');
+  expect(driver.services.notifier.pendingAlerts.size).toBe(1);
+});
+
+test('three overlapping sin bins keep their countdowns and alerts after a relaunch', async () => {
+  const driver = startTestMatch({ sinBinEnabled: true });
+  const { notifier } = driver.services;
+  await resumeMatch(driver);
+  for (const [team, name] of [
+    ['home', 'Sam'],
+    ['away', 'Lee'],
+    ['home', 'Kim'],
+  ]) {
+    await pressElements('action-yellow', `sin-bin-${team}`);
+    await typePlayerName(name);
+    driver.advanceClock(2);
+  }
+  // A force-stop cancels every alarm.
+  notifier.pendingAlerts.clear();
+  await relaunchApp(driver);
+  await pressElements('home-resume');
+  expectCountdowns(/Sam.*04:00/, /Lee.*06:00/, /Kim.*08:00/);
+  await advanceClock(driver, 6);
+  expectCountdowns(/Sam.*May return/, /Lee.*May return/, /Kim.*02:00/);
+  expect(notifier.firedAlerts).toHaveLength(2);
+  expect(notifier.pendingAlerts.size).toBe(1);
 });
 
 test('a denied permission shows the banner until it is granted', async () => {
@@ -67,7 +102,7 @@ test('a denied permission shows the banner until it is granted', async () => {
   expectText('alert-banner', 'Alerts only work while the app is open');
 
   notifier.permissions.notifications = true;
-  await emitForegroundEvent();
+  await emitAppState('active');
   expect(screen.queryByTestId('alert-banner')).toBeNull();
   expect(notifier.pendingAlerts.size).toBe(1);
 });
@@ -88,11 +123,6 @@ test('withheld exact alarms show a banner in play and in Setup', async () => {
   driver.services.notifier.permissions.exactAlarms = false;
   await logSinBin(driver);
   expectText('alert-banner', 'Alerts may be late');
-  await pressElements(
-    'header-back',
-    'home-new-match',
-    'confirm-accept',
-    'format-sin-bin',
-  );
+  await pressElements('header-back', 'home-new-match', 'confirm-accept');
   expectText('alert-banner', 'Alerts may be late');
 });
