@@ -1,4 +1,3 @@
-import { usePreventRemove } from '@react-navigation/native';
 import type { NavigationAction } from '@react-navigation/native';
 import { createContext, useCallback, useEffect, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
@@ -10,9 +9,9 @@ import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
 import { useStackNavigation } from '../navigation/routes';
-import { ConfirmStep } from '../sheets/ConfirmStep';
 import type { SheetController } from '../sheets/useSheet';
 import { layout, SIZES, SPACING, useIsCompact } from '../theme';
+import { useDiscardConfirmation } from './useDiscardConfirmation';
 
 /** Keeps the title of a card in view above its first field. */
 const SCROLL_MARGIN = SIZES.control;
@@ -54,23 +53,7 @@ export function FormScreen({
   const isCompact = useIsCompact();
   const isSummaryFixed = !useIsKeyboardVisible() && !isCompact;
 
-  usePreventRemove(hasUnsavedChanges && !exitAction, ({ data }) => {
-    Keyboard.dismiss();
-    sheet.showStep(
-      <ConfirmStep
-        title="Discard your changes?"
-        message="What you entered here has not been saved."
-        acceptLabel="Discard"
-        cancelLabel="Keep editing"
-        isDestructive
-        isWrite={false}
-        onAccept={() => {
-          onDiscard?.();
-          navigation.dispatch(data.action);
-        }}
-      />,
-    );
-  });
+  useDiscardConfirmation(hasUnsavedChanges && !exitAction, sheet, onDiscard);
   useEffect(() => {
     if (exitAction) {
       navigation.dispatch(exitAction);

@@ -6,8 +6,8 @@ import { ThemedText } from '../components/ThemedText';
 import { SPACING } from '../theme';
 import type { ChoiceGroupProps } from './ChoiceGroup';
 
-/** The width of the tick and the padding, in characters of a label. */
-const TICK_CHARACTER_COUNT = 3;
+/** The width of the tick, in characters of a label. */
+const TICK_CHARACTER_COUNT = 1;
 
 /** One row of short choices, of which exactly one is selected. */
 export function SegmentedControl<Value extends string | number>({

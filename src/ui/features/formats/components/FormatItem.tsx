@@ -69,7 +69,7 @@ export const FormatItem = memo(
           {format.isPreset && duplicateButton}
         </View>
         <ThemedText>{summarizeFormat(format)}</ThemedText>
-        <FormatStrip rules={format} />
+        {!format.isPreset && <FormatStrip rules={format} />}
         {!format.isPreset && (
           <View style={layout.buttonRow}>
             {renderAction('Edit', 'pencil-outline', () => openEditor('edit'))}

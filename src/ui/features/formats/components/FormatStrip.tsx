@@ -9,8 +9,19 @@ import { Surface } from '@ui/shared/components/Surface';
 import { ThemedText } from '@ui/shared/components/ThemedText';
 import { defineThemedStyles, RADII, SIZES, SPACING } from '@ui/shared/theme';
 
-/** The least fraction of a 320 pt screen's strip that can hold a label. */
-const MIN_LABELLED_FRACTION = 0.09;
+/** The number of label characters that span the strip on a 320 pt screen. */
+const STRIP_CHARACTER_COUNT = 34;
+
+/** Returns the longest form of the label that its segment has room for. */
+function findSegmentLabel(
+  { label, lengthMin, isExtraTime }: PeriodDefinition,
+  totalMin: number,
+): string | undefined {
+  const maxLength = (STRIP_CHARACTER_COUNT * lengthMin) / totalMin;
+  return (isExtraTime ? [label, 'ET'] : [label]).find(
+    text => text.length <= maxLength,
+  );
+}
 
 /** Returns `48 min of play · breaks of 2, 5, 2 min`. */
 function describeSchedule(
@@ -36,22 +47,20 @@ export function FormatStrip({ rules }: { rules: FormatRules }): ReactNode {
   return (
     <View style={styles.root} testID="format-strip">
       <View aria-hidden style={styles.strip}>
-        {periods.map(({ period, label, lengthMin, breakMin, isExtraTime }) => (
-          <Fragment key={period}>
+        {periods.map(period => (
+          <Fragment key={period.label}>
             <Surface
-              tone={isExtraTime ? 'amber' : 'primary'}
-              style={[styles.period, { flex: lengthMin }]}
+              tone={period.isExtraTime ? 'amber' : 'primary'}
+              style={[styles.period, { flex: period.lengthMin }]}
               testID="format-strip-segment"
             >
-              {lengthMin / totalMin >= MIN_LABELLED_FRACTION && (
-                <ThemedText variant="actionDetail" numberOfLines={1}>
-                  {label}
-                </ThemedText>
-              )}
+              <ThemedText variant="actionDetail" numberOfLines={1}>
+                {findSegmentLabel(period, totalMin)}
+              </ThemedText>
             </Surface>
-            {breakMin > 0 && (
+            {period.breakMin > 0 && (
               <View
-                style={[styles.break, { flex: breakMin }]}
+                style={[styles.break, { flex: period.breakMin }]}
                 testID="format-strip-segment"
               />
             )}

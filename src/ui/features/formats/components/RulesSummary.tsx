@@ -27,7 +27,7 @@ export const RulesSummary = memo((): ReactNode => {
     >
       {rules ? (
         <>
-          <ThemedText variant="strong" testID="format-summary">
+          <ThemedText testID="format-summary">
             {summarizeFormat(rules)}
           </ThemedText>
           <FormatStrip rules={rules} />

@@ -9,7 +9,7 @@ import { getNameKey } from '@domain/text';
 import { Button } from '@ui/shared/components/Button';
 import { ButtonFrame } from '@ui/shared/components/ButtonFrame';
 import { Icon } from '@ui/shared/components/Icon';
-import { layout, SIZES, SPACING } from '@ui/shared/theme';
+import { layout, SPACING } from '@ui/shared/theme';
 import type { TeamsForm } from '../form/teamsInput';
 
 /** About as many chips as a phone shows without scrolling. */
@@ -87,5 +87,5 @@ export function RecentTeamList({
 }
 
 const styles = StyleSheet.create({
-  chip: { maxWidth: SIZES.chipMaxWidth, paddingHorizontal: SPACING.md },
+  chip: { maxWidth: '100%', paddingHorizontal: SPACING.md },
 });

@@ -1,7 +1,6 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { findRosterTextError } from '@domain/team/roster';
 import type { Team } from '@domain/team/teams';
 import { Button } from '@ui/shared/components/Button';
 import { FieldError } from '@ui/shared/components/FieldError';
@@ -11,11 +10,7 @@ import { useFormField } from '@ui/shared/forms/useFormField';
 import { useStableCallback } from '@ui/shared/hooks/useStableCallback';
 import { layout, SIZES } from '@ui/shared/theme';
 import { resolveRoster } from '../form/resolveRoster';
-import {
-  EMPTY_ROSTER_INPUT,
-  moveRosterEntry,
-  setRosterText,
-} from '../form/rosterInput';
+import { moveRosterEntry, setRosterText } from '../form/rosterInput';
 import type { RosterInput } from '../form/rosterInput';
 import { RosterPreview } from './RosterPreview';
 
@@ -64,7 +59,7 @@ export function RosterField({ team }: { team: Team }): ReactNode {
           placeholder={'Paste a squad, or type one player a line:\n7 Sam Lee'}
           autoCapitalize="words"
           multiline
-          value={input.text}
+          value={input.refusedPaste?.excerpt ?? input.text}
           onChangeText={text => setValue(setRosterText(input, text))}
           hasError={errorMessage !== undefined}
           style={styles.input}
@@ -76,16 +71,16 @@ export function RosterField({ team }: { team: Team }): ReactNode {
           <FieldError message={errorMessage} />
         </View>
       )}
-      {findRosterTextError(input.text) !== null && (
+      {input.refusedPaste && (
         <Button
-          label="Clear the text"
-          icon="close"
+          label="Undo paste"
+          icon="undo"
           size="control"
-          onPress={() => setValue(EMPTY_ROSTER_INPUT)}
-          testID="roster-clear"
+          onPress={() => setValue({ ...input, refusedPaste: null })}
+          testID="roster-undo-paste"
         />
       )}
-      {isExpanded && (
+      {isExpanded && !input.refusedPaste && (
         <RosterPreview
           roster={roster}
           usesAlternative={previewInput.usesAlternative}

@@ -18,21 +18,21 @@ const INTERPRETATION_TEXTS: Record<
 > = {
   surnameFirst: {
     primary: {
-      description: 'Each line was read as “Surname, First name”.',
+      description: 'Each line was read as one player, surname first.',
       action: 'Split at the commas',
     },
     alternative: {
       description: 'The commas were read as separating players.',
-      action: 'Read surname first',
+      action: 'One player a line',
     },
   },
   listNumbering: {
     primary: {
-      description: '1, 2, 3 was read as a numbered list, not as shirts.',
+      description: '1, 2, 3 were read as list numbers.',
       action: 'Use as shirt numbers',
     },
     alternative: {
-      description: '1, 2, 3 was read as the players’ shirt numbers.',
+      description: '1, 2, 3 were read as shirt numbers.',
       action: 'Drop the numbers',
     },
   },

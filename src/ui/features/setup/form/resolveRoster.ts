@@ -1,5 +1,5 @@
 import { formatPlayerLabel, parsePlayerLabel } from '@domain/team/playerLabel';
-import { findRosterTextError, parseRoster } from '@domain/team/roster';
+import { parseRoster } from '@domain/team/roster';
 import type { ParsedRoster, RosterAmbiguity } from '@domain/team/roster';
 import { sanitizeText } from '@domain/text';
 import type { RosterInput } from './rosterInput';
@@ -52,15 +52,16 @@ function partitionEntries(
   };
 }
 
-/** Parses an excluded line alone, which drops its bullet or other columns. */
+/**
+ * Parses an excluded line alone and without a prefix such as `Coach:`, which
+ * drops any contact details. Unless that gives one player, the line is the label.
+ */
 function convertLineToPlayer({ key, label: line }: RosterEntry): RosterEntry {
-  const [label, ...otherLabels] = parseRoster(line).players;
+  const { players } = parseRoster(line.replace(/^[^:\d]+:/, ''));
+  const label = players.length === 1 ? players[0] : undefined;
   return {
     key,
-    label:
-      label !== undefined && otherLabels.length === 0
-        ? label
-        : formatPlayerLabel(parsePlayerLabel(sanitizeText(line))),
+    label: label ?? formatPlayerLabel(parsePlayerLabel(sanitizeText(line))),
   };
 }
 
@@ -70,7 +71,7 @@ export function resolveRoster({
   usesAlternative,
   movedKeys,
 }: RosterInput): ResolvedRoster {
-  if (text === '' || findRosterTextError(text) !== null) {
+  if (text === '') {
     return { players: [], excludedLines: [], ambiguity: null };
   }
   const { ambiguity, ...parsed } = parseRosterCached(text);

@@ -1,5 +1,8 @@
 import * as z from 'zod';
-import { formatRoster, MAX_ROSTER_TEXT_LENGTH } from '@domain/team/roster';
+import { findRosterTextError, formatRoster } from '@domain/team/roster';
+import { sanitizeText } from '@domain/text';
+
+const EXCERPT_LENGTH = 40;
 
 export const rosterInputSchema = z.object({
   text: z.string(),
@@ -9,6 +12,10 @@ export const rosterInputSchema = z.object({
   movedKeys: z.array(z.string()),
   /** The text as a recent team supplied it, or null if none did. */
   restoredText: z.string().nullable(),
+  /** Set while the field shows the start of a paste that was too long. */
+  refusedPaste: z
+    .object({ excerpt: z.string(), message: z.string() })
+    .nullable(),
 });
 
 /** A roster as a form holds it: the text, and corrections to its preview. */
@@ -19,6 +26,7 @@ export const EMPTY_ROSTER_INPUT: RosterInput = {
   usesAlternative: false,
   movedKeys: [],
   restoredText: null,
+  refusedPaste: null,
 };
 
 export function createRosterInput(players: readonly string[]): RosterInput {
@@ -47,13 +55,16 @@ function isPartialEdit(previous: string, next: string): boolean {
 
 /**
  * Corrections survive an edit of the text, and not its replacement. Text that
- * is too long is cut to the shortest length that is still refused.
+ * is too long never enters the form, so it costs no later render or write.
  */
 export function setRosterText(input: RosterInput, text: string): RosterInput {
-  return {
-    ...(isPartialEdit(input.text, text) ? input : EMPTY_ROSTER_INPUT),
-    text: text.slice(0, MAX_ROSTER_TEXT_LENGTH + 1),
-  };
+  const message = findRosterTextError(text);
+  if (message !== null) {
+    const excerpt = `${sanitizeText(text.slice(0, EXCERPT_LENGTH))}…`;
+    return { ...input, refusedPaste: { excerpt, message } };
+  }
+  const base = isPartialEdit(input.text, text) ? input : EMPTY_ROSTER_INPUT;
+  return { ...base, text, refusedPaste: null };
 }
 
 export function moveRosterEntry(input: RosterInput, key: string): RosterInput {

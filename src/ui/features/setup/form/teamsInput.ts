@@ -1,7 +1,7 @@
 import * as z from 'zod';
 import type { MatchSetup } from '@domain/match/types';
 import { getDefaultKitColors, KIT_COLORS } from '@domain/team/kitColors';
-import { findRosterError, findRosterTextError } from '@domain/team/roster';
+import { findRosterError } from '@domain/team/roster';
 import { teamNameSchema } from '@domain/team/teamNameSchema';
 import { mapTeams } from '@domain/team/teams';
 import type { TeamNames } from '@domain/team/teams';
@@ -81,7 +81,7 @@ function createRosterSchema(
       players.length === storedPlayers.length &&
       players.every((label, index) => label === storedPlayers[index]);
     const message =
-      findRosterTextError(input.text) ??
+      input.refusedPaste?.message ??
       (isUnchanged ? null : findRosterError(players));
     if (message !== null) {
       context.addIssue({ code: 'custom', message });

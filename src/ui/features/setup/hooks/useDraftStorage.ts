@@ -2,7 +2,6 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 import { useStableCallback } from '@ui/shared/hooks/useStableCallback';
 import { useStoreActions } from '@ui/shared/StoreContext';
-import { limitDraftSize } from '../form/setupDraft';
 import type { SetupDraft } from '../form/setupDraft';
 
 interface DraftStorageOptions {
@@ -27,7 +26,7 @@ export function useDraftStorage({
   const [hasStoredDraft, setHasStoredDraft] = useState(isRestored);
   const saveDraft = useStableCallback(() => {
     if (hasChanges || hasStoredDraft) {
-      saveSetupDraft(limitDraftSize(createDraft()));
+      saveSetupDraft(createDraft());
       setHasStoredDraft(true);
     }
   });

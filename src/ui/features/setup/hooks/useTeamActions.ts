@@ -2,7 +2,7 @@ import { useFormContext } from 'react-hook-form';
 import type { RecentTeam } from '@data/db/setupRepository';
 import { getDefaultKitColors } from '@domain/team/kitColors';
 import type { KitColor } from '@domain/team/kitColors';
-import { getOpponent } from '@domain/team/teams';
+import { getOpponent, getTeamName } from '@domain/team/teams';
 import type { Team } from '@domain/team/teams';
 import { createRosterInput, EMPTY_ROSTER_INPUT } from '../form/rosterInput';
 import type { TeamsForm } from '../form/teamsInput';
@@ -29,7 +29,10 @@ export function useTeamActions(team: Team): TeamActions {
       const { names, chosenColors } = getValues('teams');
       const colors = getDefaultKitColors(names, chosenColors);
       const opponent = getOpponent(team);
-      if (colors[opponent] === kitColor) {
+      // An opponent that is still blank keeps following the name it will get.
+      const isOpponentBlank =
+        chosenColors[opponent] === null && getTeamName(names, opponent) === '';
+      if (colors[opponent] === kitColor && !isOpponentBlank) {
         setValue(`teams.chosenColors.${opponent}`, colors[team], USER_CHANGE);
       }
       setValue(colorPath, kitColor, USER_CHANGE);
