@@ -1,1 +1,2 @@
+export { getPositionTitle } from './getPositionTitle';
 export { LiveMatchScreen } from './screens/LiveMatchScreen';

@@ -1,6 +1,10 @@
 import { createContext, useContext } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
-import { COMPACT_WINDOW_HEIGHT, NARROW_WINDOW_WIDTH } from './metrics';
+import {
+  COMPACT_WINDOW_HEIGHT,
+  NARROW_WINDOW_WIDTH,
+  SHORT_WINDOW_HEIGHT,
+} from './metrics';
 import { DARK_PALETTE, LIGHT_PALETTE } from './palette';
 import type { ColorStyle, Palette, TextColorName } from './palette';
 import { TEXT_VARIANTS } from './typography';
@@ -32,6 +36,10 @@ export function useMaxTextScale(variant: TextVariantName): number {
 
 export function useIsCompact(): boolean {
   return useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
+}
+
+export function useIsShort(): boolean {
+  return useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
 }
 
 export function useIsNarrow(): boolean {

@@ -28,15 +28,17 @@ export const SIZES = {
   switchThumb: 24,
   stepperInput: 56,
   formatStrip: 28,
-  chipMaxWidth: 208,
   headerSide: 84,
+  /** One event row with the longest names, or two with short ones. */
+  minEventList: 112,
 } as const;
 
-/** The height for each size of digits, and what a break's button adds. */
+/** The height that each layout needs, and what a break's button adds. */
 export const CLOCK_PANEL_HEIGHTS = {
-  large: 160,
-  medium: 116,
-  small: 48,
+  large: 164,
+  medium: 120,
+  small: 72,
+  minimum: 48,
   lateStart: 64,
 } as const;
 
@@ -46,6 +48,9 @@ export const PRESSED_OPACITY = 0.6;
 
 /** Windows shorter than this get the compact scoreboard and action bar. */
 export const COMPACT_WINDOW_HEIGHT = 740;
+
+/** In windows shorter than this, countdowns take space from names and banners. */
+export const SHORT_WINDOW_HEIGHT = 820;
 
 /** Below this width, two team names do not fit beside a score. */
 export const NARROW_WINDOW_WIDTH = 360;

@@ -40,6 +40,7 @@ function createSystemVariant(
 export const TEXT_VARIANTS = {
   clock: createDisplayVariant(108, 108, 1),
   display: createDisplayVariant(64, 68, 1),
+  wordmark: createDisplayVariant(52, 58, 1),
   score: createDisplayVariant(44, 46, 1),
   figure: createDisplayVariant(32, 36, 1),
   title: createDisplayVariant(27, 32, 1.2),
@@ -47,6 +48,7 @@ export const TEXT_VARIANTS = {
   largeActionLabel: createDisplayVariant(21, 24, 1),
   actionLabel: createDisplayVariant(18, 20, 1),
   actionDetail: createDisplayVariant(14, 16, 1),
+  narrowActionDetail: createDisplayVariant(13, 16, 1),
   largeHeading: createSystemVariant(28, 34, '700'),
   heading: createSystemVariant(19, 25, '700'),
   strong: createSystemVariant(16, 20, '700'),

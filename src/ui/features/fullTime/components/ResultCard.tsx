@@ -57,16 +57,17 @@ export function ResultCard({ match }: MatchProps): ReactNode {
 
   function renderScorers(team: Team): ReactNode {
     return (
-      <ThemedText
-        variant="caption"
-        style={[
-          layout.fill,
-          layout.shrink,
-          team === 'away' && layout.endAlignedText,
-        ]}
-      >
-        {listScorerLines(match, team).join('\n')}
-      </ThemedText>
+      <View style={styles.scorerColumn}>
+        {listScorerLines(match, team).map(line => (
+          <ThemedText
+            key={line}
+            variant="caption"
+            style={team === 'away' && layout.endAlignedText}
+          >
+            {line}
+          </ThemedText>
+        ))}
+      </View>
     );
   }
 
@@ -92,12 +93,9 @@ export function ResultCard({ match }: MatchProps): ReactNode {
       />
       <Caption text={describePeriodScores(match)} />
       {match.goals.length > 0 && (
-        <View
-          style={[layout.buttonRow, styles.scorers]}
-          testID="full-time-goals"
-        >
+        <View style={styles.scorers} testID="full-time-goals">
           {renderScorers('home')}
-          <Icon name="soccer" />
+          <Icon name="soccer" size="sm" />
           {renderScorers('away')}
         </View>
       )}
@@ -116,7 +114,10 @@ const useStyles = defineThemedStyles(palette => ({
     paddingVertical: SPACING.xs,
     borderRadius: RADII.card,
   },
+  scorerColumn: { flex: 1, gap: SPACING.xs },
   scorers: {
+    flexDirection: 'row',
+    gap: SPACING.xs,
     paddingTop: SPACING.sm,
     borderTopWidth: BORDER_WIDTHS.thin,
     borderColor: palette.divider,

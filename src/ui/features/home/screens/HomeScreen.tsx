@@ -71,7 +71,7 @@ export function HomeScreen({ navigation }: RouteProps<'Home'>): ReactNode {
       }
     >
       <ScrollView contentContainerStyle={[layout.page, styles.page]}>
-        <ThemedText role="heading" variant="display">
+        <ThemedText role="heading" variant="wordmark">
           Whistlemark
         </ThemedText>
         {damagedMatch && (

@@ -6,7 +6,7 @@ import { ButtonFrame } from '@ui/shared/components/ButtonFrame';
 import type { ButtonFrameProps } from '@ui/shared/components/ButtonFrame';
 import { Icon } from '@ui/shared/components/Icon';
 import { ThemedText } from '@ui/shared/components/ThemedText';
-import { ICON_SIZES, useIsCompact } from '@ui/shared/theme';
+import { ICON_SIZES, useIsCompact, useIsNarrow } from '@ui/shared/theme';
 import { useBarAction } from '../hooks/useBarAction';
 import type { BarAction } from '../hooks/useBarAction';
 
@@ -37,6 +37,7 @@ export const ActionButton = memo(
   ({ action, label, detail, ...props }: ActionButtonProps): ReactNode => {
     const startAction = useBarAction();
     const isCompact = useIsCompact();
+    const detailVariant = useIsNarrow() ? 'narrowActionDetail' : 'actionDetail';
     const size = isCompact ? 'md' : 'lg';
     return (
       <ButtonFrame
@@ -59,7 +60,7 @@ export const ActionButton = memo(
           {label}
         </ThemedText>
         {detail !== undefined && (
-          <ThemedText variant="actionDetail" numberOfLines={1}>
+          <ThemedText variant={detailVariant} numberOfLines={1}>
             {detail}
           </ThemedText>
         )}

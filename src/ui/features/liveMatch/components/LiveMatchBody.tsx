@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PermissionName } from '@data/notifications/Notifier';
 import type { StoreState } from '@data/store/types';
-import { describeCurrentPosition } from '@domain/match/report/transitionText';
 import { listOpenSinBins } from '@domain/match/rules/sinBins';
 import {
   AddEventButton,
@@ -24,7 +23,9 @@ import {
   MaxTextScaleContext,
   SIZES,
   SPACING,
+  useIsShort,
 } from '@ui/shared/theme';
+import { getPositionTitle } from '../getPositionTitle';
 import { ClockPanel } from './ClockPanel';
 import { Scoreboard } from './Scoreboard';
 import { SinBinRow } from './SinBinRow';
@@ -40,23 +41,32 @@ function selectMissingPermission({
 
 export const LiveMatchBody = memo(({ match }: MatchProps): ReactNode => {
   const { openEvent } = useMatchController();
-  const title = useClockTick(nowMs => describeCurrentPosition(match, nowMs));
+  const title = useClockTick(nowMs => getPositionTitle(match, nowMs));
   const sinBins = listOpenSinBins(match);
+  const hasSinBins = sinBins.length > 0;
+  const isCrowded = useIsShort() && hasSinBins;
+  // A crowded screen has room for the banner or the restore row, but not both.
   const missingPermission = useStoreState(state =>
-    sinBins.length > 0 ? selectMissingPermission(state) : null,
+    hasSinBins && !(isCrowded && state.restoreStack.length > 0)
+      ? selectMissingPermission(state)
+      : null,
   );
   return (
     <>
       <MatchHeader title={title} titleTestID="live-period" />
       <MaxTextScaleContext value={FIXED_REGION_MAX_SCALE}>
-        <View style={styles.scoreboard} testID="scoreboard">
-          <Scoreboard match={match} />
-          <ClockPanel match={match} />
-          {sinBins.length > 0 && (
-            <SinBinRow teams={match.record} sinBins={sinBins} />
-          )}
-          {missingPermission && <AlertBanner permission={missingPermission} />}
+        <View style={styles.section} testID="scoreboard">
+          <Scoreboard match={match} isCrowded={isCrowded} />
         </View>
+        <ClockPanel match={match} style={styles.section} />
+        {hasSinBins && (
+          <View style={styles.section}>
+            <SinBinRow teams={match.record} sinBins={sinBins} />
+          </View>
+        )}
+        {missingPermission && (
+          <AlertBanner permission={missingPermission} style={styles.section} />
+        )}
         <RestoreRow />
       </MaxTextScaleContext>
       <Surface tone="card" style={styles.log}>
@@ -79,16 +89,14 @@ export const LiveMatchBody = memo(({ match }: MatchProps): ReactNode => {
 });
 
 const styles = StyleSheet.create({
-  scoreboard: {
-    flexShrink: 1,
-    gap: SPACING.sm - SPACING.xxs,
-    paddingHorizontal: SPACING.md,
-    paddingBottom: SPACING.sm - SPACING.xxs,
+  section: {
+    marginHorizontal: SPACING.md,
+    marginBottom: SPACING.sm - SPACING.xxs,
   },
-  // It keeps the height of one row, so the clock shrinks instead.
   log: {
     flexGrow: 1,
-    height: SIZES.largeBadge,
+    flexShrink: 1,
+    height: SIZES.minEventList,
     borderTopWidth: BORDER_WIDTHS.thin,
   },
   hint: { padding: SPACING.xl, paddingBottom: 0, textAlign: 'center' },

@@ -1,6 +1,4 @@
-import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { describeScore } from '@domain/match/report/result';
 import { getAvailableActions } from '@domain/match/rules/availableActions';
 import {
@@ -10,60 +8,13 @@ import {
   getWindowLimit,
 } from '@domain/match/rules/substitutions';
 import type { MatchState } from '@domain/match/types';
-import type { KitColor } from '@domain/team/kitColors';
 import { getTeamName, mapTeams, TEAMS } from '@domain/team/teams';
 import type { Team } from '@domain/team/teams';
 import { useMatchController } from '@ui/features/events';
 import type { MatchProps } from '@ui/features/events';
-import { Surface } from '@ui/shared/components/Surface';
 import { Tappable } from '@ui/shared/components/Tappable';
-import { ThemedText } from '@ui/shared/components/ThemedText';
-import {
-  BORDER_WIDTHS,
-  isLongName,
-  layout,
-  RADII,
-  SIZES,
-  SPACING,
-  useIsCompact,
-} from '@ui/shared/theme';
-
-interface ScoreTileProps {
-  team: Team;
-  name: string;
-  kitColor: KitColor;
-  score: number;
-  caption: string;
-}
-
-const ScoreTile = memo(
-  ({ team, name, kitColor, score, caption }: ScoreTileProps): ReactNode => {
-    const isCompact = useIsCompact();
-    const alignment = team === 'away' && layout.endAlignedText;
-    return (
-      <Surface tone={kitColor} style={[styles.tile, styles[team]]}>
-        <View style={[layout.fill, layout.shrink]}>
-          <ThemedText
-            variant={isLongName(name) ? 'captionStrong' : 'strong'}
-            numberOfLines={isCompact ? 2 : 3}
-            style={alignment}
-          >
-            {name}
-          </ThemedText>
-          <ThemedText variant="caption" style={alignment}>
-            {caption}
-          </ThemedText>
-        </View>
-        <ThemedText
-          variant={isCompact ? 'score' : 'display'}
-          testID={`live-score-${team}`}
-        >
-          {score}
-        </ThemedText>
-      </Surface>
-    );
-  },
-);
+import { isLongName, layout, useIsNarrow } from '@ui/shared/theme';
+import { ScoreTile } from './ScoreTile';
 
 function describeSubstitutions(match: MatchState, team: Team): string {
   const limit = getSubstitutionLimit(match);
@@ -74,10 +25,15 @@ function describeSubstitutions(match: MatchState, team: Team): string {
     : `${count}\nWindows ${countWindows(match, team)}/${windowLimit}`;
 }
 
-export function Scoreboard({ match }: MatchProps): ReactNode {
+export function Scoreboard({
+  match,
+  isCrowded,
+}: MatchProps & { isCrowded: boolean }): ReactNode {
   const { showStep } = useMatchController();
   const { record, score } = match;
   const captions = mapTeams(team => describeSubstitutions(match, team));
+  const isStacked =
+    useIsNarrow() || isLongName(record.homeName) || isLongName(record.awayName);
   return (
     <Tappable
       role="button"
@@ -86,7 +42,7 @@ export function Scoreboard({ match }: MatchProps): ReactNode {
         getAvailableActions(match).clockCorrection &&
         showStep({ kind: 'clock' })
       }
-      style={styles.board}
+      style={layout.buttonRow}
       testID="live-score"
     >
       {TEAMS.map(team => (
@@ -97,24 +53,10 @@ export function Scoreboard({ match }: MatchProps): ReactNode {
           kitColor={record.kitColors[team]}
           score={score[team]}
           caption={captions[team]}
+          isStacked={isStacked}
+          isCrowded={isCrowded}
         />
       ))}
     </Tappable>
   );
 }
-
-const styles = StyleSheet.create({
-  board: { flexDirection: 'row', gap: SPACING.sm },
-  tile: {
-    flex: 1,
-    alignItems: 'center',
-    gap: SPACING.xs,
-    minHeight: SIZES.largeBadge,
-    paddingHorizontal: SPACING.md,
-    paddingVertical: SPACING.xxs,
-    borderRadius: RADII.control,
-    borderWidth: BORDER_WIDTHS.thin,
-  },
-  home: { flexDirection: 'row' },
-  away: { flexDirection: 'row-reverse' },
-});

@@ -16,7 +16,7 @@ import { ThemedText } from '@ui/shared/components/ThemedText';
 import { useClockTick } from '@ui/shared/hooks/useClockTick';
 import { BORDER_WIDTHS, layout, RADII, SIZES, SPACING } from '@ui/shared/theme';
 
-/** More countdowns than this share one row by stacking time over name. */
+/** More countdowns than this share one row by using smaller type. */
 const MAX_WIDE_COUNT = 2;
 
 interface CountdownChipProps {
@@ -27,7 +27,8 @@ interface CountdownChipProps {
   /** Null once the player may return. */
   timeText: string | null;
   isPaused: boolean;
-  isNarrow: boolean;
+  /** How many chips share the row. */
+  chipCount: number;
 }
 
 const CountdownChip = memo(
@@ -38,9 +39,11 @@ const CountdownChip = memo(
     teamName,
     timeText,
     isPaused,
-    isNarrow,
+    chipCount,
   }: CountdownChipProps): ReactNode => {
     const { showStep, submitCommand } = useMatchController();
+    const isInline = chipCount === 1;
+    const isNarrow = chipCount > MAX_WIDE_COUNT;
     const status = timeText ?? 'May return';
     return (
       <ButtonFrame
@@ -53,11 +56,11 @@ const CountdownChip = memo(
             ? showStep({ kind: 'earlyReturn', eventId })
             : submitCommand({ name: 'markSinBinReturned', eventId }, null)
         }
-        style={isNarrow ? styles.narrowChip : styles.wideChip}
+        style={isInline ? styles.inlineChip : styles.stackedChip}
         testID="sin-bin-countdown"
       >
-        {!isNarrow && timeText && <Icon name="timer-sand" size="sm" />}
-        <View style={layout.centered}>
+        {isInline && timeText && <Icon name="timer-sand" size="sm" />}
+        <View style={isNarrow ? layout.centered : layout.row}>
           <ThemedText
             variant={isNarrow ? 'actionLabel' : 'label'}
             style={layout.centeredText}
@@ -66,7 +69,10 @@ const CountdownChip = memo(
           </ThemedText>
           {isPaused && <ThemedText variant="actionDetail">Paused</ThemedText>}
         </View>
-        <Surface tone={kitColor} style={styles.name}>
+        <Surface
+          tone={kitColor}
+          style={[styles.name, isNarrow && styles.narrowName]}
+        >
           <ThemedText variant="captionStrong" numberOfLines={1}>
             {player ?? teamName}
           </ThemedText>
@@ -90,7 +96,7 @@ export function SinBinRow({ teams, sinBins }: SinBinRowProps): ReactNode {
       ),
   );
   return (
-    <View style={layout.grid}>
+    <View style={styles.row}>
       {sinBins.map(({ eventId, team, player, endsAt }, index) => (
         <CountdownChip
           key={eventId}
@@ -100,7 +106,7 @@ export function SinBinRow({ teams, sinBins }: SinBinRowProps): ReactNode {
           teamName={formatTeamName(teams, team)}
           timeText={timeTexts[index] ?? null}
           isPaused={endsAt === null}
-          isNarrow={sinBins.length > MAX_WIDE_COUNT}
+          chipCount={sinBins.length}
         />
       ))}
     </View>
@@ -108,17 +114,18 @@ export function SinBinRow({ teams, sinBins }: SinBinRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  wideChip: {
+  // Six narrow chips fit one row of a 360 pt screen.
+  row: { ...layout.grid, gap: SPACING.xs },
+  inlineChip: {
     ...layout.row,
-    gap: SPACING.xs,
-    maxWidth: '48%',
-    paddingVertical: 0,
+    maxWidth: '100%',
+    paddingHorizontal: SPACING.md,
   },
-  narrowChip: {
+  stackedChip: {
     flex: 1,
-    flexBasis: SIZES.largeBadge,
+    flexBasis: SIZES.control,
     paddingHorizontal: SPACING.xxs,
-    paddingVertical: SPACING.xxs,
+    paddingVertical: 0,
   },
   name: {
     ...layout.shrink,
@@ -127,4 +134,5 @@ const styles = StyleSheet.create({
     borderRadius: RADII.pill,
     borderWidth: BORDER_WIDTHS.thin,
   },
+  narrowName: { paddingHorizontal: SPACING.xs, marginBottom: SPACING.xxs },
 });

@@ -12,20 +12,31 @@ export interface ClockPanelContent {
   /** The state in a few words. A running clock has none. */
   headline: string | null;
   caption: string;
+  /** Replaces `caption` beside the digits. */
+  shortCaption: string;
+}
+
+type Captions = Pick<ClockPanelContent, 'caption' | 'shortCaption'>;
+
+function createCaptions(shortCaption: string, detail: string): Captions {
+  return { shortCaption, caption: `${shortCaption}, ${detail}` };
 }
 
 function describeStoppageTotal(
   { record, currentRun: run }: MatchState,
   reading: ClockReading,
-): string {
+): Captions {
   const rules = record.formatSnapshot;
   const total = `+${formatDuration(reading.stoppageMs)}`;
   if (run.stoppages.length === 0) {
-    return `${run.lengthMin} min ${run.noun}, no stoppage`;
+    return createCaptions(`${run.lengthMin} min ${run.noun}`, 'no stoppage');
   }
   return rules.clockStopsForStoppage
-    ? `${total} stoppage, already allowed for`
-    : `${total} to add, ends at ${formatElapsedTime(rules, run, reading.plannedEndMs)}`;
+    ? createCaptions(`${total} stoppage`, 'already allowed for')
+    : createCaptions(
+        `${total} to add`,
+        `ends at ${formatElapsedTime(rules, run, reading.plannedEndMs)}`,
+      );
 }
 
 export function getClockPanelContent(
@@ -41,24 +52,24 @@ export function getClockPanelContent(
       match.status === 'breakBeforeET'
         ? 'Extra time is next'
         : getBreakName(run);
+    const plannedLength = run.breakMin > 0 && `of a ${run.breakMin} min break`;
+    const endTime = `${run.label} ended at ${digits}`;
     return {
       look: 'break',
       digits: formatClock(breakMs),
       headline: reading.isBreakExpired ? `${name} is over` : name,
-      caption: joinParts(
-        run.breakMin > 0 && `of a ${run.breakMin} min break`,
-        `${run.label} ended at ${digits}`,
-      ),
+      caption: joinParts(plannedLength, endTime),
+      shortCaption: plannedLength || endTime,
     };
   }
-  const caption = describeStoppageTotal(match, reading);
+  const captions = describeStoppageTotal(match, reading);
   if (runningStoppageMs !== null) {
     const headline = `Stopped for ${formatDuration(runningStoppageMs)}`;
-    return { look: 'stopped', digits, headline, caption };
+    return { look: 'stopped', digits, headline, ...captions };
   }
   if (reading.isPeriodExpired) {
     const headline = `Time is up · ${formatDuration(elapsedMs - reading.plannedEndMs)} over`;
-    return { look: 'expired', digits, headline, caption };
+    return { look: 'expired', digits, headline, ...captions };
   }
-  return { look: 'running', digits, headline: null, caption };
+  return { look: 'running', digits, headline: null, ...captions };
 }

@@ -11,18 +11,27 @@ import { Icon } from '@ui/shared/components/Icon';
 import { ThemedText } from '@ui/shared/components/ThemedText';
 import { useServices } from '@ui/shared/StoreContext';
 import { REPEAT_INTERVAL_MS } from '@ui/shared/tapGuard';
-import { layout, useIsCompact } from '@ui/shared/theme';
+import { layout, useIsCompact, useIsNarrow } from '@ui/shared/theme';
 
 const OUTCOMES = [
   { scored: false, label: 'Missed', icon: 'close-thick', tone: 'red' },
   { scored: true, label: 'Scored', icon: 'check-bold', tone: 'primary' },
 ] as const;
 
+const OUTCOME_SIZES = {
+  regular: { button: 'extraLargeControl', icon: 'xl' },
+  compact: { button: 'largeControl', icon: 'lg' },
+  narrow: { button: 'tallControl', icon: 'md' },
+} as const;
+
 export const KickControls = memo((props: MatchFooterProps): ReactNode => {
   const { record, kicks } = props.match;
   const { store } = useServices();
   const { submitCommand } = useMatchController();
-  const isCompact = useIsCompact();
+  const compactSizes = useIsNarrow()
+    ? OUTCOME_SIZES.narrow
+    : OUTCOME_SIZES.compact;
+  const sizes = useIsCompact() ? compactSizes : OUTCOME_SIZES.regular;
   const secondTeam = getOpponent(record.shootoutFirstTeam);
   return (
     <>
@@ -57,7 +66,7 @@ export const KickControls = memo((props: MatchFooterProps): ReactNode => {
             key={label}
             accessibilityLabel={label}
             tone={tone}
-            size={isCompact ? 'largeControl' : 'extraLargeControl'}
+            size={sizes.button}
             isWrite
             repeatIntervalMs={REPEAT_INTERVAL_MS}
             onPress={() =>
@@ -74,7 +83,7 @@ export const KickControls = memo((props: MatchFooterProps): ReactNode => {
             style={layout.fill}
             testID={`shootout-${label.toLowerCase()}`}
           >
-            <Icon name={icon} size={isCompact ? 'lg' : 'xl'} />
+            <Icon name={icon} size={sizes.icon} />
             <ThemedText variant="score">{label}</ThemedText>
           </ButtonFrame>
         ))}

@@ -13,6 +13,7 @@ import { Surface } from '@ui/shared/components/Surface';
 import { ThemedText } from '@ui/shared/components/ThemedText';
 import {
   BORDER_WIDTHS,
+  isLongName,
   layout,
   RADII,
   SPACING,
@@ -24,6 +25,8 @@ export function KickTurn({ match }: MatchProps): ReactNode {
   const { record } = match;
   const isCompact = useIsCompact();
   const team = getKickingTeam(match);
+  const teamName = formatTeamName(record, team);
+  const compactVariant = isLongName(teamName) ? 'strong' : 'heading';
   return (
     <Surface
       accessible
@@ -33,10 +36,10 @@ export function KickTurn({ match }: MatchProps): ReactNode {
     >
       {!isCompact && <Icon name="soccer" size="xl" />}
       <ThemedText
-        variant={isCompact ? 'heading' : 'largeHeading'}
+        variant={isCompact ? compactVariant : 'largeHeading'}
         style={layout.centeredText}
       >
-        {formatTeamName(record, team)} to kick
+        {teamName} to kick
       </ThemedText>
       <ThemedText
         variant={isCompact ? 'actionLabel' : 'label'}
