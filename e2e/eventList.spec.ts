@@ -4,7 +4,6 @@ test.use({ viewport: { width: 320, height: 568 } });
 
 test('a list with rows of unequal height scrolls to its oldest event', async ({
   app,
-  page,
 }) => {
   await app.startMatch({ homeName: 'Wolverhampton Wanderers Vets A' });
   await app.logEvent('red', 'away');
@@ -14,11 +13,12 @@ test('a list with rows of unequal height scrolls to its oldest event', async ({
       : app.logEvent('goal', 'home', 'Maximiliano Fernández-Wojciechowski'));
   }
   await app.relaunchAndResume();
-  await app.getElement('event-list').hover();
-  await expect(async () => {
-    await page.mouse.wheel(0, 200);
-    await expect(page.getByText('Red · Rovers')).toBeInViewport({
-      timeout: 200,
+  await app.scrollToRow(app.getEvent(/Red.*Rovers/));
+
+  await test.step('a new event scrolls it back to the top', async () => {
+    await app.logEvent('yellow', 'away');
+    await expect(app.getEvent(/Yellow.*Rovers/)).toBeInViewport({
+      ratio: 0.99,
     });
-  }).toPass({ intervals: [0], timeout: 60_000 });
+  });
 });

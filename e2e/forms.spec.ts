@@ -6,7 +6,7 @@ test('an invalid field scrolls into view and nothing typed is lost', async ({
   await app.tapElements('home-new-match');
   await app.fillSetup({
     homeName: 'x'.repeat(31),
-    taps: ['setup-rosters'],
+    taps: ['setup-away-players'],
     fields: { 'setup-away-roster': 'Sam; Lee; SAM' },
   });
   await app.tapElements('setup-kick-off');

@@ -1,8 +1,9 @@
 import { expect } from '@playwright/test';
 import type { Locator, Page } from '@playwright/test';
-import { TAP_GUARD_MS } from '@ui/shared/hooks/useTapGuard';
+import { DOUBLE_TAP_INTERVAL_MS } from '@ui/shared/tapGuard';
+import { waitForStableLayout } from './pageClock';
 
-type Target = string | Locator;
+export type Target = string | Locator;
 type Team = 'home' | 'away';
 
 interface SetupOptions {
@@ -17,8 +18,14 @@ interface SetupOptions {
 
 export type AppDriver = ReturnType<typeof createAppDriver>;
 
-/** Operates the preview as a user does. A string target is a test ID. */
+/**
+ * Operates the preview as a user does. A string target is a test ID. Each tap
+ * takes `DOUBLE_TAP_INTERVAL_MS` of page time, so the tap guard accepts the next.
+ */
 export function createAppDriver(page: Page) {
+  let tapCount = 0;
+  let keystrokeCount = 0;
+
   const app = {
     page,
 
@@ -29,50 +36,56 @@ export function createAppDriver(page: Page) {
     getButton: (name: string) =>
       page.getByRole('button', { name, exact: true }),
     getPlayerOption: (name: string) =>
-      app
-        .getElement('player-option')
-        .filter({ has: page.getByText(name, { exact: true }) }),
+      app.getElement('player-option').filter({ hasText: name }),
+    getEvent: (text: string | RegExp) =>
+      app.getElement('event-item').filter({ hasText: text }),
+    getDivider: (text: string | RegExp) =>
+      app.getElement('event-divider').filter({ hasText: text }),
+    getRecentTeam: (team: Team, name: string) =>
+      app.getElement(`setup-${team}-recent`).filter({ hasText: name }),
 
-    /** Waits for `target` and skips the tap guard's timeout. */
-    async prepareElement(target: Target) {
-      const element = app.getElement(target);
-      await element.waitFor();
-      await page.clock.fastForward(TAP_GUARD_MS);
-      return element;
-    },
     async tapElements(...targets: Target[]) {
       for (const target of targets) {
-        await (await app.prepareElement(target)).click();
+        await app.getElement(target).click();
+        await page.clock.fastForward(DOUBLE_TAP_INTERVAL_MS);
+        tapCount += 1;
       }
     },
-    /** Taps the centre of `target` twice, 100 ms of page time apart. */
-    async doubleTapElement(target: Target) {
-      const element = await app.prepareElement(target);
-      await element.click({ trial: true });
-      const box = (await element.boundingBox())!;
-      const point = [box.x + box.width / 2, box.y + box.height / 2] as const;
-      await page.clock.pauseAt(await page.evaluate(() => Date.now() + 20_000));
-      await page.mouse.click(...point);
-      await page.clock.runFor(100);
-      await page.mouse.click(...point);
-      // Completes any animation that the second tap started.
-      await page.clock.runFor(1000);
-      await page.clock.resume();
+    tapDigits: (digits: string) =>
+      app.tapElements(...[...digits].map(digit => `digit-${digit}`)),
+    async saveDigits(digits: string) {
+      await app.tapDigits(digits);
+      await app.tapElements('digit-save');
     },
     async fillFields(fields: Record<string, string>) {
       for (const [testID, text] of Object.entries(fields)) {
         await app.getElement(testID).fill(text);
+        tapCount += 1;
+        keystrokeCount += text.length;
       }
+    },
+    /** Returns the input that `runSteps` took. Focusing a field is one tap. */
+    async countInput(runSteps: () => Promise<void>) {
+      tapCount = 0;
+      keystrokeCount = 0;
+      await runSteps();
+      return { tapCount, keystrokeCount };
+    },
+    /** Scrolls the event list down until `row` is rendered and in view. */
+    async scrollToRow(row: Locator) {
+      await app.getElement('event-list').hover();
+      await expect(async () => {
+        await page.mouse.wheel(0, 200);
+        await waitForStableLayout(page);
+        // The list renders further rows on a timer.
+        await page.clock.runFor(100);
+        await expect(row).toBeInViewport({ timeout: 100 });
+      }).toPass({ intervals: [0], timeout: 60_000 });
     },
 
     /** Jumps the time without running the timers in between, as a lock does. */
     advanceClock: (minutes: number, seconds = 0) =>
       page.clock.fastForward((minutes * 60 + seconds) * 1000),
-    async getClockSeconds() {
-      const text = await app.getElement('live-clock').innerText();
-      const [minutes, seconds] = text.split(':').map(Number);
-      return minutes * 60 + seconds;
-    },
     /** Clicks a panel checkbox, which a phone-sized window hides. */
     togglePanelOption: (id: string) =>
       page.locator(`#${id}`).dispatchEvent('click'),
@@ -106,8 +119,11 @@ export function createAppDriver(page: Page) {
     },
     waitForSheetClose: () =>
       page.getByTestId('sheet').waitFor({ state: 'detached' }),
+    /** Enters a shirt number on the digit pad, and a name on the keyboard. */
     async typePlayerName(name: string) {
-      await app.fillFields({ 'player-input': name });
+      await (/^\d+$/.test(name)
+        ? app.tapDigits(name)
+        : app.fillFields({ 'player-input': name }));
       await app.tapElements('player-save');
     },
     /** Logs an event from the action bar, typing `names` or skipping them. */
@@ -147,15 +163,17 @@ export function createAppDriver(page: Page) {
         ),
       ),
 
-    expectText: (target: Target, expected: string | RegExp | string[]) =>
-      expect(app.getElement(target)).toContainText(expected),
+    expectText: (
+      target: Target,
+      expected: string | RegExp | (string | RegExp)[],
+    ) => expect(app.getElement(target)).toContainText(expected),
     expectMessage: (text: string) =>
-      expect(page.getByText(text)).toBeInViewport(),
+      expect(page.getByText(text).filter({ visible: true })).toBeInViewport(),
     async expectScore(home: number, away: number) {
       await expect(app.getElement('live-score-home')).toHaveText(`${home}`);
       await expect(app.getElement('live-score-away')).toHaveText(`${away}`);
     },
-    /** Expects the whole event list, newest first. */
+    /** Expects every row of the event list except dividers, newest first. */
     expectEvents: (...expected: RegExp[]) =>
       expect(app.getElement('event-item')).toHaveText(expected),
   };

@@ -6,7 +6,12 @@ export function findLayoutFaults(): string[] {
   const CONTROLS =
     'input, textarea, [role=button], [role=switch], [role=radio], [role=checkbox]';
   const PLAY_REGIONS =
-    '[data-testid=sheet], [data-testid=action-bar], [data-testid^=shootout-], [data-testid^=save-]';
+    '[data-testid=sheet], [data-testid=action-bar], [data-testid^=shootout-], [data-testid^=save-], [data-testid=event-restore]';
+  const LIST_ITEMS =
+    '[data-testid=event-item], [data-testid=event-divider], [data-testid^=shootout-marker-]';
+  // These shorten a long name, which the event list has in full.
+  const TRUNCATING_REGIONS =
+    '[data-testid=sin-bin-countdown], [data-testid=live-score]';
   const TOLERANCE = 0.5;
   const faults: string[] = [];
   const phone = document.getElementById('phone')!;
@@ -24,14 +29,17 @@ export function findLayoutFaults(): string[] {
       : findScrollParent(element.parentElement);
 
   const controls = listVisibleElements(CONTROLS);
-  const playControls = controls.filter(control =>
-    control.closest(PLAY_REGIONS),
+  const playControls = controls.filter(
+    control => control.closest(PLAY_REGIONS) && !control.matches(LIST_ITEMS),
   );
   for (const control of controls) {
-    const { width, height } = control.getBoundingClientRect();
+    const { width, height, bottom } = control.getBoundingClientRect();
     const minHeight = playControls.includes(control) ? 64 : 48;
     if (height < minHeight - TOLERANCE || width < 48 - TOLERANCE) {
       faults.push(`${describeElement(control)} is ${width}x${height}`);
+    }
+    if (bottom > innerHeight + TOLERANCE && !findScrollParent(control)) {
+      faults.push(`${describeElement(control)} is below the screen`);
     }
   }
 
@@ -57,14 +65,15 @@ export function findLayoutFaults(): string[] {
   });
 
   for (const text of listVisibleElements('[dir=auto]:not(input, textarea)')) {
+    const fontSize = parseFloat(getComputedStyle(text).fontSize);
     const box = text.getBoundingClientRect();
     const bounds = (
       text.closest(CONTROLS) ?? text.parentElement!
     ).getBoundingClientRect();
-    // A countdown shortens a long name, which the event list has in full.
     const isTruncated =
-      text.scrollWidth > text.clientWidth + 1 &&
-      !text.closest('[data-testid=sin-bin-countdown]');
+      (text.scrollWidth > text.clientWidth + 1 ||
+        text.scrollHeight > text.clientHeight + fontSize / 2) &&
+      !text.closest(TRUNCATING_REGIONS);
     if (
       isTruncated ||
       box.left < bounds.left - TOLERANCE ||
@@ -74,7 +83,7 @@ export function findLayoutFaults(): string[] {
     ) {
       faults.push(`${describeElement(text)} overflows`);
     }
-    if (parseFloat(getComputedStyle(text).fontSize) < 13) {
+    if (fontSize < 13) {
       faults.push(`${describeElement(text)} is smaller than 13 px`);
     }
   }

@@ -1,13 +1,16 @@
 import { test as baseTest, expect } from '@playwright/test';
-import { START_TIME_MS } from '@test/createFakeClock';
 import { createAppDriver } from './createAppDriver';
 import type { AppDriver } from './createAppDriver';
+import { createTouchDriver } from './createTouchDriver';
+import type { TouchDriver } from './createTouchDriver';
+import { installPausedClock } from './pageClock';
 
 // react-native-modal registers an Android back handler on every platform.
 const WEB_ONLY_ERROR = /^BackHandler is not supported on web/;
 
 interface Fixtures {
   app: AppDriver;
+  touch: TouchDriver;
   expectedErrors: RegExp[];
 }
 
@@ -26,7 +29,7 @@ export const test = baseTest.extend<Fixtures>({
     });
     page.on('request', request => requestUrls.push(request.url()));
 
-    await page.clock.install({ time: START_TIME_MS });
+    await installPausedClock(page);
     await page.goto('/');
     await page.getByTestId('home-new-match').waitFor({ timeout: 120_000 });
     await provide(createAppDriver(page));
@@ -38,6 +41,8 @@ export const test = baseTest.extend<Fixtures>({
       [],
     );
   },
+
+  touch: ({ app }, provide) => provide(createTouchDriver(app)),
 });
 
 export { expect };
