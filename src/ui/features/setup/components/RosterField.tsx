@@ -1,6 +1,7 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { MAX_ROSTER_TEXT_LENGTH } from '@domain/team/roster';
 import type { Team } from '@domain/team/teams';
 import { Button } from '@ui/shared/components/Button';
 import { FieldError } from '@ui/shared/components/FieldError';
@@ -13,6 +14,12 @@ import { resolveRoster } from '../form/resolveRoster';
 import { moveRosterEntry, setRosterText } from '../form/rosterInput';
 import type { RosterInput } from '../form/rosterInput';
 import { RosterPreview } from './RosterPreview';
+
+/**
+ * Bounds the text that the native input lays out before a paste is refused. The
+ * margin keeps text that is cut at a grapheme boundary over the limit.
+ */
+const MAX_INPUT_LENGTH = MAX_ROSTER_TEXT_LENGTH + 100;
 
 const INPUT_LABELS = { home: 'Home roster', away: 'Away roster' };
 
@@ -59,6 +66,7 @@ export function RosterField({ team }: { team: Team }): ReactNode {
           placeholder={'Paste a squad, or type one player a line:\n7 Sam Lee'}
           autoCapitalize="words"
           multiline
+          maxLength={MAX_INPUT_LENGTH}
           value={input.refusedPaste?.excerpt ?? input.text}
           onChangeText={text => setValue(setRosterText(input, text))}
           hasError={errorMessage !== undefined}
