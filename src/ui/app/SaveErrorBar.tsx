@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { isDiskFullError } from '@data/db/errors';
 import type { FailedWrite } from '@data/store/types';
 import { Button } from '@ui/shared/components/Button';
 import { Surface } from '@ui/shared/components/Surface';
 import { useStoreActions } from '@ui/shared/StoreContext';
-import { layout, SIZES, SPACING } from '@ui/shared/theme';
+import { defineThemedStyles, layout, SIZES, SPACING } from '@ui/shared/theme';
 import { Toast } from './Toast';
 import type { ToastMessage } from './Toast';
 
@@ -24,6 +24,7 @@ export function SaveErrorBar({
   failedWrite,
   onDismiss,
 }: SaveErrorBarProps): ReactNode {
+  const styles = useStyles();
   const { retryFailedWrite } = useStoreActions();
   const message = useMemo<ToastMessage>(
     () => ({
@@ -46,6 +47,7 @@ export function SaveErrorBar({
           label="Dismiss"
           tone="red"
           onPress={onDismiss}
+          style={styles.dismiss}
           testID="save-dismiss"
         />
         <Button
@@ -59,8 +61,9 @@ export function SaveErrorBar({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = defineThemedStyles(({ tones }) => ({
   bar: { flexDirection: 'row', alignItems: 'center' },
   buttons: { paddingVertical: SPACING.xs, paddingRight: SPACING.sm },
   retry: { minWidth: SIZES.tallControl },
-});
+  dismiss: { borderColor: tones.red.content?.color },
+}));

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { MatchTeams } from '@domain/match/types';
 import { getTeamName, TEAMS } from '@domain/team/teams';
 import type { PerTeam, Team } from '@domain/team/teams';
-import { layout, SPACING } from '../theme';
+import { layout, SPACING, useIsNarrow } from '../theme';
 import { TeamBadge } from './TeamBadge';
 import { ThemedText } from './ThemedText';
 
@@ -20,10 +20,13 @@ export function ScoreHeader({
   score,
   testIDPrefix,
 }: ScoreHeaderProps): ReactNode {
+  const variant =
+    useIsNarrow() && Math.max(score.home, score.away) > 9 ? 'score' : 'display';
+
   function renderTeamScore(team: Team): ReactNode {
     return (
       <ThemedText
-        variant="display"
+        variant={variant}
         testID={testIDPrefix && `${testIDPrefix}-${team}`}
       >
         {score[team]}
@@ -48,7 +51,7 @@ export function ScoreHeader({
       <View style={styles.scoreRow}>
         {renderBadge('home')}
         {renderTeamScore('home')}
-        <ThemedText variant="display">–</ThemedText>
+        <ThemedText variant={variant}>–</ThemedText>
         {renderTeamScore('away')}
         {renderBadge('away')}
       </View>

@@ -33,6 +33,8 @@ export function TeamButtons({
   onSelect,
 }: TeamButtonsProps): ReactNode {
   const typeName = EVENT_TYPE_NAMES[type];
+  // Beside the icon, a long word would break.
+  const hasIcon = !TEAMS.some(team => isLongName(getTeamName(teams, team)));
   return (
     <View style={layout.buttonRow}>
       {TEAMS.map(team => {
@@ -54,7 +56,7 @@ export function TeamButtons({
             style={[layout.fill, layout.row]}
             testID={`${isSecondary ? 'sin-bin' : 'team'}-${team}`}
           >
-            <EventIcon type={type} />
+            {hasIcon && <EventIcon type={type} />}
             <View style={layout.shrink}>
               {isSecondary && (
                 <ThemedText variant="label">{typeName}</ThemedText>

@@ -9,11 +9,14 @@ import { parsePlayerLabel } from '@domain/team/playerLabel';
 import { ButtonFrame } from '@ui/shared/components/ButtonFrame';
 import { Icon } from '@ui/shared/components/Icon';
 import { ThemedText } from '@ui/shared/components/ThemedText';
-import { layout, SIZES, SPACING } from '@ui/shared/theme';
+import { isLongName, layout, SIZES, SPACING } from '@ui/shared/theme';
 import { EventIcon } from '../components/EventIcon';
 
 /** Enough names to fill a tall phone. The rest render after the first paint. */
 const INITIAL_OPTION_COUNT = 16;
+
+/** Matches a word that half of a row cannot hold beside a shirt number. */
+const LONG_WORD = /[^\s-]{12}/;
 
 const STATUS_CAPTIONS: Partial<Record<PlayerStatus, string>> = {
   sentOff: 'Sent off',
@@ -60,7 +63,10 @@ const PlayerOption = memo(
         isWrite
         isDisabled={isDisabled}
         onPress={() => onSelect(label)}
-        style={styles.option}
+        style={[
+          styles.option,
+          LONG_WORD.test(name) ? layout.gridRow : styles.cell,
+        ]}
         testID="player-option"
       >
         {shirtNumber !== null && (
@@ -68,7 +74,10 @@ const PlayerOption = memo(
             {shirtNumber}
           </ThemedText>
         )}
-        <ThemedText variant="strong" style={styles.name}>
+        <ThemedText
+          variant={isLongName(name) ? 'captionStrong' : 'strong'}
+          style={styles.name}
+        >
           {name}
           {caption !== '' && (
             <ThemedText variant="caption" color="secondary">
@@ -118,7 +127,9 @@ export const PlayerPicker = memo(
 );
 
 const styles = StyleSheet.create({
-  option: { ...layout.gridCell, flexDirection: 'row', gap: SPACING.xs },
+  option: { flexDirection: 'row', gap: SPACING.xs },
+  // Alone in its row, a cell would stretch and resemble the text field.
+  cell: { ...layout.gridCell, maxWidth: '49%' },
   shirtNumber: { minWidth: SIZES.shirtNumber, textAlign: 'center' },
   name: { flex: 1, minWidth: 0, paddingLeft: SPACING.xs },
 });
