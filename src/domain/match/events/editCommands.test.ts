@@ -14,6 +14,7 @@ test.each([
   ['subOut home Sam>Kim', 'setPlayer 1 playerIn 7', { playerIn: '#7' }],
   ['subOut home Sam>Kim', 'setTeam 1 away', { team: 'away' }],
   ['corner home', 'setTeam 1 away', { team: 'away' }],
+  ['goal home', 'setGoalType 1 ownGoal', { goalType: 'ownGoal' }],
   ['goal home Sam', 'setGoalType 1 penalty', { goalType: 'penalty' }],
   ['goal home, setGoalType 1 ownGoal', 'setGoalType 1', { goalType: null }],
   [

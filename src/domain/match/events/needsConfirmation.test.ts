@@ -1,3 +1,4 @@
+import { createMatchSetup } from '@test/createMatchDriver';
 import { parseCommand, playScript } from '@test/matchScript';
 import { needsConfirmation } from './needsConfirmation';
 
@@ -74,3 +75,19 @@ test('a golden goal is saved without a question', () => {
   });
   expect(needsConfirmation(transition, at)).toBe(false);
 });
+
+test.each([
+  ['corner home', false],
+  ['endPeriods 2', true],
+])(
+  'after "%s", whether removing the tie-break asks first is %s',
+  (script, isExpected) => {
+    const driver = playScript(script, SHOOTOUT);
+    const transition = driver.store.actions.previewCommand({
+      name: 'editMatch',
+      setup: createMatchSetup(),
+    });
+    expect(transition.change).toMatchObject({ kind: 'edited', event: null });
+    expect(needsConfirmation(transition, driver.getNowMs())).toBe(isExpected);
+  },
+);

@@ -66,3 +66,11 @@ test.each([
     );
   },
 );
+
+test('a period is named by its label on screen', () => {
+  const driver = playScript(
+    'endPeriods 2, periodStart, +20:00, setEnd ET1 15:00',
+    { tieBreak: 'extraTime', extraTimePeriodCount: 1 },
+  );
+  expect(describeAttempt(driver.store.getState().lastChange)).toBe('End of ET');
+});

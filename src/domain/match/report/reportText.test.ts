@@ -89,3 +89,16 @@ test("each of a team's scorers has one line, apart from an opponent of the same 
     "Sam 10' (og)",
   ]);
 });
+
+test('right-to-left players and reasons cannot reorder their line', () => {
+  const match = playScript(
+    'subOut home علي>عمر, red home عمر, setReason 2 عنف',
+  ).getMatch();
+  const lines = createReportText(match, 'Today').split('\n');
+  expect(lines).toContain(
+    "1' Red · Riverside · \u2068عمر\u2069 · \u2068عنف\u2069",
+  );
+  expect(lines).toContain(
+    "1' Sub · Riverside · \u2068علي\u2069 off, \u2068عمر\u2069 on",
+  );
+});

@@ -91,3 +91,13 @@ test('a right-to-left name cannot reverse the score', () => {
     ),
   ).toBe('\u2068الهلال\u2069 2–1 Rovers');
 });
+
+test('kicks count only while the score is level', () => {
+  const driver = playScript('endPeriods 2, kicks 10 10 10, add 1 goal away', {
+    tieBreak: 'pens',
+  });
+  expect(getMatchResult(driver.getMatch())).toMatchObject({
+    winner: 'away',
+    shootoutScore: null,
+  });
+});

@@ -38,7 +38,7 @@ export function listSecondCautions(
   const matchCounts = new Map<string, number>();
   const shootoutCounts = new Map<string, number>();
   return cards.filter(card => {
-    if (card.player === null || !isCaution(rules, card)) {
+    if (!isCaution(rules, card)) {
       return false;
     }
     const counts = card.period === 'PENS' ? shootoutCounts : matchCounts;

@@ -6,6 +6,7 @@ const EXTRA_TIME = 'endPeriods 2, periodStart';
 test.each([
   ['periodEnd, periodStart', true, 'live', null],
   [EXTRA_TIME, true, 'finished', 'away'],
+  [`goal home, goal away, ${EXTRA_TIME}`, true, 'finished', 'away'],
   ['endPeriods 3', true, 'finished', 'away'],
   ['endPeriods 3, periodStart', true, 'finished', 'away'],
   [EXTRA_TIME, false, 'live', null],
@@ -47,4 +48,9 @@ test('reopening the period moves a card from full time into it', () => {
     RULES,
   );
   expect(driver.listTeamEvents()).toEqual(['red 94']);
+});
+
+test('a golden goal entered in a break leaves that break its label', () => {
+  const driver = playScript('endPeriods 3, subOut home, goal home', RULES);
+  expect(driver.listTeamEvents()).toEqual(['goal 91', 'subOut ET HT']);
 });

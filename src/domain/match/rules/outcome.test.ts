@@ -54,3 +54,24 @@ test('a correction is judged against the latest period end', () => {
     winner: 'away',
   });
 });
+
+test('a card leaves the shootout if the last period is resumed', () => {
+  const driver = playScript(
+    'red home, periodEnd, periodStart, +45:00, periodEnd, setPosition 1 PENS, undo',
+    { tieBreak: 'pens' },
+  );
+  expect(driver.getMatch().currentPeriod).toBe('2H');
+  expect(driver.listTeamEvents()).toEqual(['red 90+1']);
+});
+
+test('a card leaves the shootout if extra time is put before it', () => {
+  const driver = playScript('endPeriods 2, add PENS red home', {
+    tieBreak: 'pens',
+  });
+  driver.editMatch({ tieBreak: 'extraTimeThenPens' });
+  expect(driver.getMatch()).toMatchObject({
+    status: 'breakBeforeET',
+    currentPeriod: '2H',
+  });
+  expect(driver.listTeamEvents()).toEqual(['red Break']);
+});

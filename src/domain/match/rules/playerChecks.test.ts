@@ -93,6 +93,7 @@ test.each([
   ['sinBin home Sam, +9:59, goal home, +5:00', 2, 'player', 'asks'],
   ['sinBin home Sam, +10:00, goal home', 2, 'player', 'accepts'],
   ['sinBin home Sam, markReturned 1, goal home', 2, 'player', 'accepts'],
+  ['subOut home Kim', 1, 'playerIn', 'accepts'],
   ['goal home, sinBin home Sam', 1, 'player', 'accepts'],
 ])(
   'after "%s", for Sam in seq %i as %s the app %s',

@@ -140,9 +140,9 @@ export function createPlayerChecker(
       statuses.find(status => ROLE_RULES[role][kind].includes(status));
     const refusal = findStatus('refused');
     const question = findStatus('questioned');
+    const isLikeliest = role === 'comesOn' && flags.off;
     const rank = [
-      role === 'comesOn' && flags.off,
-      !(role === 'comesOn' && flags.off),
+      !isLikeliest,
       findStatus('unlikely') !== undefined,
       question !== undefined,
       refusal !== undefined,

@@ -26,6 +26,7 @@ test.each([
   ['+1:00, sinBin home Kim, markReturned 2', ['07:00']],
   ['sinBin home Kim, markReturned 2, markReturned 1', []],
   ['sinBin home Kim, markReturned 2, delete 1', []],
+  ['sinBin home Kim, markReturned 1, markReturned 2', []],
   ['markReturned 1, restore', ['08:00']],
   ['markReturned 1, undo, sinBin away', ['08:00']],
   ['red home SAM', []],

@@ -6,6 +6,7 @@ import {
   countSubstitutions,
   countWindows,
   exceedsWindowLimit,
+  getMinimumSubLimit,
   getWindowLimit,
 } from './substitutions';
 
@@ -33,6 +34,7 @@ describe('the limit', () => {
       subLimit: 3,
     }).getMatch();
     expect(countSubstitutions(match, 'home')).toBe(3);
+    expect(getMinimumSubLimit(match)).toBe(3);
     expect(countRemainingSubstitutions(match, 'away')).toBe(2);
     expect(getAvailableActions(match).subOut).toEqual({
       home: false,

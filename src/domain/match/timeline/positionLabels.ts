@@ -1,16 +1,18 @@
 import type { EventPosition } from '../events/MatchEvent';
 import type { MatchState } from '../types';
-import { findRun } from './buildTimeline';
+import { findRun, isAwaitingPeriodStart } from './buildTimeline';
 
 export function isAfterFullTime(
-  { status, currentPeriod, termination }: MatchState,
+  state: MatchState,
   { period, isInBreak }: EventPosition,
 ): boolean {
+  const hasFinishedInBreak =
+    state.termination?.isInBreak ?? isAwaitingPeriodStart(state);
   return (
     isInBreak &&
-    status === 'finished' &&
-    period === currentPeriod &&
-    !termination?.isInBreak
+    state.status === 'finished' &&
+    period === state.currentPeriod &&
+    !hasFinishedInBreak
   );
 }
 

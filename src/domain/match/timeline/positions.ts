@@ -36,9 +36,7 @@ export function getPositionAt(
   const run = state.periodRuns.reduce((found, next) =>
     next.startEvent && isBefore(next.startEvent, { at, seq }) ? next : found,
   );
-  const hasEnded = run.endEvent
-    ? isBefore(run.endEvent, { at, seq })
-    : at > (run.endedAt ?? Infinity);
+  const hasEnded = run.endEvent !== null && isBefore(run.endEvent, { at, seq });
   // A goal or corner entered in a break happened in the period before it.
   const isInBreak = hasEnded && !isPlayType(type);
   const matchMinute = getMatchMinute(state, run, at, seq);
@@ -92,21 +90,21 @@ function getManualFields(
   nowMs: number,
 ): Pick<MatchEvent, 'at' | 'matchMinute'> {
   const run = findRun(state, event.period) ?? state.currentRun;
-  const startAtMs = getPositionStartAt(state, event, nowMs);
+  const startAtMs = getPositionStartAt(state, event, Infinity);
   if (isUntimed(event)) {
     return {
       at: startAtMs,
       matchMinute: getMatchMinute(state, run, startAtMs),
     };
   }
-  // A clock that was set back starts a minute twice, and either start is valid.
   const { at, seq, matchMinute } = event;
+  // A clock that was set back starts a minute twice, and either start is valid.
   const isAtMinuteStart =
-    at >= run.startedAt &&
-    at <= startAtMs &&
     getElapsedMs(state.record.formatSnapshot, run, at, seq) ===
-      getMinuteStartMs(run, matchMinute);
-  return { at: isAtMinuteStart ? at : startAtMs, matchMinute };
+    getMinuteStartMs(run, matchMinute);
+  const isInRun = at >= run.startedAt && at <= startAtMs;
+  const keepsAt = isInRun && (isAtMinuteStart || startAtMs > nowMs);
+  return { at: keepsAt ? at : Math.min(startAtMs, nowMs), matchMinute };
 }
 
 function getRecomputedFields(

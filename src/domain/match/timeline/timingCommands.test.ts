@@ -234,6 +234,7 @@ test.each([
     3,
   ],
   ['correctClock 1:00, +10:00, setClock 50:00, +1:00', 'setEnd 1H 46:00', 2],
+  ['+10:00, stoppageStart, +50:00', 'setEnd 1H 46:00', 1],
   ['+50:00, goal home', 'setEnd 1H 46:00 4:01', 2],
   ['endPeriods 4, +1:00, kicks 1, +20:00', 'setEnd ET2 15:00', 8],
 ])('after "%s", "%s" conflicts with seq %i', (script, step, seq) => {
@@ -304,10 +305,30 @@ describe('a position that the user set', () => {
       -3,
     ],
     [`${SECOND_HALF}, +5:00, add 46 sinBin home`, 'setStart 2H 3:00', 2],
+    [
+      '+5:00, stoppageStart, +1:00, stoppageEnd, +9:00, add 10 sinBin home',
+      'setLength 1 2:00',
+      1,
+    ],
+    [
+      '+20:00, add 15 sinBin home, setClock 10:00, +9:00',
+      'stoppageStart, undo',
+      0,
+    ],
+    [
+      '+60:00, periodEnd, +15:00, periodStart, add 46 sinBin home',
+      'setStart 2H 3:00',
+      -3,
+    ],
     ['+50:00, periodEnd, add HT sinBin home', 'setEnd 1H 46:00', -4],
     [
       '+20:00, add 15 sinBin home, setClock 10:00, +1:00, stoppageStart, +1:00',
       'setLength 3 0:30',
+      0,
+    ],
+    [
+      'sinBin home, periodEnd, setPosition 1 45, undo, +5:00',
+      'stoppageStart, undo',
       0,
     ],
   ])(
@@ -328,4 +349,11 @@ describe('a position that the user set', () => {
     );
     expect(driver.listTeamEvents()).toEqual(['yellow HT', 'red HT']);
   });
+});
+
+test('timing events of an earlier period are re-timed too', () => {
+  const driver = playScript(
+    '+10:00, stoppageStart, +12:00, stoppageEnd, +26:00, periodEnd, periodStart, setLength 1 2:00',
+  );
+  expect(driver.listMinuteLabels()).toEqual(['11', '11', '45+2', '46']);
 });
