@@ -73,10 +73,15 @@ function verifyPeriods(
   { periodRuns, record }: MatchState,
   schedule: ScheduledPeriod[],
 ): void {
-  schedule.forEach(({ period, durationSec, stoppage }, index) => {
+  schedule.forEach(({ period, startAtMs, durationSec, stoppage }, index) => {
     const run = periodRuns[index];
     compareValue('period', run?.period, period);
     if (run) {
+      compareValue(
+        `startAtMs of ${period}`,
+        run.startedAt - Date.parse(record.createdAt),
+        startAtMs,
+      );
       compareValue(
         `stoppageMs of ${period}`,
         getStoppageMs(run, Infinity),
