@@ -88,16 +88,12 @@ for (const [variant, teamNames] of Object.entries({
       SIN_BIN_PLAYERS.length,
     );
 
-    for (const [look, targets] of Object.entries({
-      stopped: ['action-stoppage'],
-      break: ['action-period', 'confirm-accept'],
-    })) {
+    for (const [look, player, ...targets] of [
+      ['stopped', LONG_NUMBERED_NAME, 'action-stoppage'],
+      ['break', LONG_PLAYER_NAME, 'action-period', 'confirm-accept'],
+    ]) {
       await app.tapElements(...targets);
-      await app.logEvent(
-        'yellow',
-        look === 'break' ? 'away' : 'home',
-        LONG_PLAYER_NAME,
-      );
+      await app.logEvent('yellow', 'away', player);
       await app.logEvent('red', 'home');
       await app.tapElements('action-undo');
       await app.advanceClock(16);

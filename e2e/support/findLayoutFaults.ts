@@ -1,6 +1,7 @@
 /**
  * Runs in the page. Returns one line for each control that is too small or too
- * close to another, and for each text that is too small or overflows.
+ * close to another, and for each text that is too small, overflows or breaks
+ * within a word.
  */
 export function findLayoutFaults(): string[] {
   const CONTROLS =
@@ -9,7 +10,7 @@ export function findLayoutFaults(): string[] {
     '[data-testid=sheet], [data-testid=action-bar], [data-testid^=shootout-], [data-testid^=save-], [data-testid=event-restore]';
   const LIST_ITEMS =
     '[data-testid=event-item], [data-testid=event-divider], [data-testid^=shootout-marker-]';
-  // These shorten a long name, which the event list has in full.
+  // These shorten long text, which the event editor has in full.
   const TRUNCATING_REGIONS =
     '[data-testid=sin-bin-countdown], [data-testid=live-score]';
   const TOLERANCE = 0.5;
@@ -27,6 +28,20 @@ export function findLayoutFaults(): string[] {
     !element || /auto|scroll/.test(getComputedStyle(element).overflow)
       ? element
       : findScrollParent(element.parentElement);
+
+  const findBrokenWords = (text: HTMLElement) =>
+    [...text.childNodes].flatMap(node =>
+      [...(node.nodeValue ?? '').matchAll(/\p{Cased_Letter}+/gu)].filter(
+        word => {
+          const range = document.createRange();
+          range.setStart(node, word.index);
+          range.setEnd(node, word.index + word[0].length);
+          return (
+            new Set([...range.getClientRects()].map(rect => rect.top)).size > 1
+          );
+        },
+      ),
+    );
 
   const controls = listVisibleElements(CONTROLS);
   const playControls = controls.filter(
@@ -82,6 +97,9 @@ export function findLayoutFaults(): string[] {
       box.bottom > bounds.bottom + TOLERANCE
     ) {
       faults.push(`${describeElement(text)} overflows`);
+    }
+    for (const [word] of findBrokenWords(text)) {
+      faults.push(`"${word}" breaks across lines`);
     }
     if (fontSize < 13) {
       faults.push(`${describeElement(text)} is smaller than 13 px`);

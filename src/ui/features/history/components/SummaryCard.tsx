@@ -2,13 +2,24 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { MatchSummary } from '@data/db/historyRepository';
 import { formatScore } from '@domain/match/report/result';
-import { getTeamName } from '@domain/team/teams';
+import { getTeamName, TEAMS } from '@domain/team/teams';
 import type { Team } from '@domain/team/teams';
 import { Card } from '@ui/shared/components/Card';
 import { TeamBadge } from '@ui/shared/components/TeamBadge';
 import { ThemedText } from '@ui/shared/components/ThemedText';
 import { isLongName, layout, SPACING, useIsNarrow } from '@ui/shared/theme';
 import { getSummaryCaption } from '../summaryText';
+
+/** Matches a word that is too wide between a badge and the score at 360 pt. */
+const LONG_WORD = /\S{10}/;
+
+function fitsOneRow(match: MatchSummary): boolean {
+  return TEAMS.every(team => {
+    const name = getTeamName(match, team);
+    const goalCount = match.result?.score[team] ?? 0;
+    return !isLongName(name) && !LONG_WORD.test(name) && goalCount < 10;
+  });
+}
 
 /** A finished match: teams, score, the winner in bold, and how it ended. */
 export function SummaryCard({
@@ -19,8 +30,7 @@ export function SummaryCard({
   showsDay?: boolean;
 }): ReactNode {
   const { result } = match;
-  const isStacked =
-    useIsNarrow() || isLongName(match.homeName) || isLongName(match.awayName);
+  const isStacked = useIsNarrow() || !fitsOneRow(match);
 
   function renderTeam(team: Team): ReactNode {
     const name = getTeamName(match, team);

@@ -45,6 +45,7 @@ export const LiveMatchBody = memo(({ match }: MatchProps): ReactNode => {
   const sinBins = listOpenSinBins(match);
   const hasSinBins = sinBins.length > 0;
   const isCrowded = useIsShort() && hasSinBins;
+  const sectionStyle = isCrowded ? styles.crowdedSection : styles.section;
   // A crowded screen has room for the banner or the restore row, but not both.
   const missingPermission = useStoreState(state =>
     hasSinBins && !(isCrowded && state.restoreStack.length > 0)
@@ -55,17 +56,17 @@ export const LiveMatchBody = memo(({ match }: MatchProps): ReactNode => {
     <>
       <MatchHeader title={title} titleTestID="live-period" />
       <MaxTextScaleContext value={FIXED_REGION_MAX_SCALE}>
-        <View style={styles.section} testID="scoreboard">
+        <View style={sectionStyle} testID="scoreboard">
           <Scoreboard match={match} isCrowded={isCrowded} />
         </View>
-        <ClockPanel match={match} style={styles.section} />
+        <ClockPanel match={match} style={sectionStyle} />
         {hasSinBins && (
-          <View style={styles.section}>
+          <View style={sectionStyle}>
             <SinBinRow teams={match.record} sinBins={sinBins} />
           </View>
         )}
         {missingPermission && (
-          <AlertBanner permission={missingPermission} style={styles.section} />
+          <AlertBanner permission={missingPermission} style={sectionStyle} />
         )}
         <RestoreRow />
       </MaxTextScaleContext>
@@ -89,10 +90,8 @@ export const LiveMatchBody = memo(({ match }: MatchProps): ReactNode => {
 });
 
 const styles = StyleSheet.create({
-  section: {
-    marginHorizontal: SPACING.md,
-    marginBottom: SPACING.sm - SPACING.xxs,
-  },
+  section: { marginHorizontal: SPACING.md, marginBottom: SPACING.sm },
+  crowdedSection: { marginHorizontal: SPACING.md, marginBottom: SPACING.xs },
   log: {
     flexGrow: 1,
     flexShrink: 1,

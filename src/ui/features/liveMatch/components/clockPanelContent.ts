@@ -52,13 +52,13 @@ export function getClockPanelContent(
       match.status === 'breakBeforeET'
         ? 'Extra time is next'
         : getBreakName(run);
-    const plannedLength = run.breakMin > 0 && `of a ${run.breakMin} min break`;
+    const plannedLength = run.breakMin > 0 && `${run.breakMin} min break`;
     const endTime = `${run.label} ended at ${digits}`;
     return {
       look: 'break',
       digits: formatClock(breakMs),
       headline: reading.isBreakExpired ? `${name} is over` : name,
-      caption: joinParts(plannedLength, endTime),
+      caption: joinParts(plannedLength && `of a ${plannedLength}`, endTime),
       shortCaption: plannedLength || endTime,
     };
   }

@@ -18,6 +18,7 @@ import {
   RADII,
   SPACING,
   useIsCompact,
+  useIsNarrow,
 } from '@ui/shared/theme';
 
 /** Says which team kicks next, in its colour. It never scrolls out of view. */
@@ -26,7 +27,8 @@ export function KickTurn({ match }: MatchProps): ReactNode {
   const isCompact = useIsCompact();
   const team = getKickingTeam(match);
   const teamName = formatTeamName(record, team);
-  const compactVariant = isLongName(teamName) ? 'strong' : 'heading';
+  const compactVariant =
+    useIsNarrow() && isLongName(teamName) ? 'strong' : 'heading';
   return (
     <Surface
       accessible
