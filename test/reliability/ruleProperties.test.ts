@@ -62,14 +62,19 @@ function listExpectedSecondCautions(record) {
 }
 
 /** Derives when a sin bin ends from the event log alone. Infinity if paused. */
-function getExpectedEndsAt({ record, orderedEvents }, { at }) {
+function getExpectedEndsAt({ record }, { at }) {
   const { sinBinMin, sinBinUsesPlayingTime } = record.formatSnapshot;
   let remainingMs = sinBinMin * MINUTE_MS;
   if (!sinBinUsesPlayingTime) {
     return at + remainingMs;
   }
   let resumedAtMs = Math.max(at, Date.parse(record.createdAt));
-  for (const event of orderedEvents) {
+  const events = [...record.events].sort(
+    (first, second) =>
+      getSegmentIndex(record, first) - getSegmentIndex(record, second) ||
+      Number(first.type === 'periodEnd') - Number(second.type === 'periodEnd'),
+  );
+  for (const event of events) {
     if (['stoppageEnd', 'periodStart'].includes(event.type)) {
       resumedAtMs = Math.max(at, event.at);
     } else if (['stoppageStart', 'periodEnd'].includes(event.type)) {
