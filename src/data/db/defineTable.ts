@@ -41,15 +41,20 @@ function trimSharedRows<Row>(
 /** A field of any member of the union `Row`. */
 type Column<Row> = Row extends unknown ? keyof Row & string : never;
 
-/** Builds the write statements of a table whose columns are fields of `Row`. */
+/**
+ * Builds the write statements of a table whose columns are fields of `Row`. With
+ * `replacesRows`, a write succeeds whether or not its row is stored. That suits
+ * a table without children, whose rows the loaded record fully determines.
+ */
 export function defineTable<Row extends object>(
   name: string,
   keyColumns: Column<Row>[],
   valueColumns: Column<Row>[],
+  { replacesRows = false } = {},
 ): Table<Row> {
   const columns = [...keyColumns, ...valueColumns];
   const keyCondition = keyColumns.map(column => `${column} = ?`).join(' AND ');
-  const insertSql = `INSERT INTO ${name} (${columns.join(', ')})
+  const insertSql = `${replacesRows ? 'REPLACE' : 'INSERT'} INTO ${name} (${columns.join(', ')})
     VALUES (${columns.map(() => '?').join(', ')})`;
   const deleteSql = `DELETE FROM ${name} WHERE ${keyCondition}`;
 
@@ -63,16 +68,22 @@ export function defineTable<Row extends object>(
     );
   }
 
-  // Naming only the changed columns spares SQLite rewriting their indexes.
-  function updateRow(connection: SqlConnection, previous: Row, row: Row): void {
+  function writeRow(connection: SqlConnection, row: Row, previous?: Row): void {
     const changedColumns = valueColumns.filter(
-      column => Reflect.get(row, column) !== Reflect.get(previous, column),
+      column =>
+        !previous || Reflect.get(row, column) !== Reflect.get(previous, column),
     );
-    if (changedColumns.length > 0) {
+    if (changedColumns.length === 0) {
+      return;
+    }
+    if (previous && !replacesRows) {
+      // Naming only the changed columns spares SQLite rewriting the indexes.
       connection.executeSql(
         `UPDATE ${name} SET ${changedColumns.join(' = ?, ')} = ? WHERE ${keyCondition}`,
         encodeColumns(row, [...changedColumns, ...keyColumns]),
       );
+    } else {
+      connection.executeSql(insertSql, encodeColumns(row, columns));
     }
   }
 
@@ -86,14 +97,9 @@ export function defineTable<Row extends object>(
           connection.executeSql(deleteSql, encodeColumns(row, keyColumns));
         }
       });
-      nextByKey.forEach((row, key) => {
-        const previous = previousByKey.get(key);
-        if (previous) {
-          updateRow(connection, previous, row);
-        } else {
-          connection.executeSql(insertSql, encodeColumns(row, columns));
-        }
-      });
+      nextByKey.forEach((row, key) =>
+        writeRow(connection, row, previousByKey.get(key)),
+      );
     },
   };
 }

@@ -1,4 +1,3 @@
-import { formatSchema } from '@domain/format/rulesSchema';
 import type { MatchEvent } from '@domain/match/events/MatchEvent';
 import { getMatchResult } from '@domain/match/report/result';
 import type { SinBin } from '@domain/match/rules/sinBins';
@@ -8,9 +7,6 @@ import { TEAMS } from '@domain/team/teams';
 import { defineTable } from './defineTable';
 import type { Table } from './defineTable';
 import type { SqlConnection } from './SqlConnection';
-
-// A fixed key order gives equal snapshots equal JSON.
-const FORMAT_FIELDS = formatSchema.keyof().options;
 
 const MATCH_COLUMNS = [
   'createdAt',
@@ -45,11 +41,13 @@ const rostersTable = defineTable<RosterRow>(
   'rosters',
   ['matchId', 'team'],
   ['players'],
+  { replacesRows: true },
 );
 const periodRunsTable = defineTable<PeriodRun>(
   'period_runs',
   ['matchId', 'period'],
   ['startedAt', 'endedAt'],
+  { replacesRows: true },
 );
 const eventsTable = defineTable<MatchEvent>(
   'events',
@@ -76,6 +74,7 @@ const sinBinsTable = defineTable<SinBin>(
   'sin_bins',
   ['eventId'],
   ['player', 'team', 'endsAt', 'notificationId', 'returned'],
+  { replacesRows: true },
 );
 
 // The result columns are null until full time, so a goal writes only its event.
@@ -85,7 +84,7 @@ function getMatchRow(state: MatchState): MatchRow {
   return {
     id: record.id,
     createdAt: record.createdAt,
-    formatSnapshot: JSON.stringify(record.formatSnapshot, FORMAT_FIELDS),
+    formatSnapshot: record.formatSnapshot,
     homeName: record.homeName,
     awayName: record.awayName,
     homeKitColor: record.kitColors.home,

@@ -77,7 +77,7 @@ export function createMatchStore(services: Services): MatchStore {
     ...services,
     ...store,
     getNowMs,
-    storage: { isMatchInSync: false, pendingMatchId: null },
+    storage: { isMatchInSync: true, pendingMatchId: null },
   };
   const actions = {
     ...createMatchActions(context),

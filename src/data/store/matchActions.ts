@@ -13,6 +13,7 @@ import {
 } from '@domain/match/events/MatchChange';
 import type { RuleViolation } from '@domain/match/events/MatchChange';
 import { describeAttempt } from '@domain/match/report/changeText';
+import { getMatchResult } from '@domain/match/report/result';
 import type { MatchState } from '@domain/match/types';
 import { deleteMatch, saveClockSample } from '../db/matchRepository';
 import { saveMatchChanges } from '../db/saveMatchChanges';
@@ -37,6 +38,15 @@ function getNextRestoreStack(
     return stack.slice(0, -1);
   }
   return isRestorable(transition.change) ? [...stack, transition] : [];
+}
+
+/** True if the match's card in History changes, appears or disappears. */
+function changesSummary({ previous, match, change }: Transition): boolean {
+  return (
+    change.event === null ||
+    JSON.stringify(getMatchResult(previous)) !==
+      JSON.stringify(getMatchResult(match))
+  );
 }
 
 export function createMatchActions(context: ActionContext): MatchActions {
@@ -82,10 +92,10 @@ export function createMatchActions(context: ActionContext): MatchActions {
         } else {
           rewriteMatch(match);
         }
-        const changesHistory =
-          previous.status === 'finished' || match.status === 'finished';
         return {
-          ...(changesHistory && { history: loadHistoryPage(sqlConnection) }),
+          ...(changesSummary(transition) && {
+            history: loadHistoryPage(sqlConnection),
+          }),
           match,
           lastChange: change,
           restoreStack: getNextRestoreStack(

@@ -65,10 +65,7 @@ export interface MonotonicClock {
 
 /** How the stored rows can differ from the published state. */
 interface StorageStatus {
-  /**
-   * False after a launch, since a derived row can be missing or outdated, and
-   * after a failed write, since a COMMIT that throws may have been applied.
-   */
+  /** False after a failed write: a COMMIT that throws may have been applied. */
   isMatchInSync: boolean;
   /** The id of a kick-off that failed, and that may have been applied. */
   pendingMatchId: string | null;

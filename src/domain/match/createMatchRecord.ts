@@ -1,3 +1,4 @@
+import { formatSchema } from '@domain/format/rulesSchema';
 import type { MatchRecord, MatchSetup } from './types';
 
 export function createMatchRecord(
@@ -12,5 +13,6 @@ export function createMatchRecord(
     events: [],
     returnedEventIds: [],
     ...setup,
+    formatSnapshot: formatSchema.parse(setup.formatSnapshot),
   };
 }

@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useLayoutEffect } from 'react';
+import { useEffect } from 'react';
 import type { ReactNode } from 'react';
 import type { MatchSummary } from '@data/db/historyRepository';
 import { MessagePanel } from '@ui/shared/components/MessagePanel';
@@ -23,9 +23,8 @@ export function HistoryScreen(): ReactNode {
   const { loadFirstHistoryPage, loadNextHistoryPage } = useStoreActions();
   const matches = useStoreState(state => state.history.matches);
   const sheet = useSheet<MatchSummary>();
-  // A retried write can change the latest match while this screen is open.
-  const lastChange = useStoreState(state => state.lastChange);
-  useLayoutEffect(loadFirstHistoryPage, [loadFirstHistoryPage, lastChange]);
+  // Leaving drops the later pages, so the next visit lays out only one.
+  useEffect(() => loadFirstHistoryPage, [loadFirstHistoryPage]);
 
   return (
     <Screen
