@@ -52,7 +52,7 @@ describe('a failed match write', () => {
     for (const [expectedName, ...targets] of [
       ["Sub 12' for Rovers", 'action-sub', 'team-away'],
       ['End of 1H', 'action-period', 'confirm-accept', 'confirm-cancel'],
-      ["Stoppage 12'", 'action-stoppage'],
+      ["Stoppage at 12'", 'action-stoppage'],
       ["Undo of Yellow 1' for Rovers", 'action-undo'],
     ]) {
       await pressWithFailure(driver, ...targets);

@@ -17,20 +17,24 @@ function encodeValue(value: unknown = null): SqlValue {
   return typeof value === 'object' ? JSON.stringify(value) : Number(value);
 }
 
-/** Returns both lists without the objects that they start and end with. */
+/** Returns both lists without the equal rows that they start and end with. */
 function trimSharedRows<Row>(
   first: readonly Row[],
   second: readonly Row[],
+  areEqual: (firstRow: Row, secondRow: Row) => boolean,
 ): [Row[], Row[]] {
   let start = 0;
   let firstEnd = first.length;
   let secondEnd = second.length;
-  while (start < firstEnd && first[start] === second[start]) {
+  while (
+    start < Math.min(firstEnd, secondEnd) &&
+    areEqual(first[start]!, second[start]!)
+  ) {
     start += 1;
   }
   while (
     Math.min(firstEnd, secondEnd) > start &&
-    first[firstEnd - 1] === second[secondEnd - 1]
+    areEqual(first[firstEnd - 1]!, second[secondEnd - 1]!)
   ) {
     firstEnd -= 1;
     secondEnd -= 1;
@@ -59,7 +63,16 @@ export function defineTable<Row extends object>(
   const deleteSql = `DELETE FROM ${name} WHERE ${keyCondition}`;
 
   function encodeColumns(row: Row, selectedColumns: Column<Row>[]): SqlValue[] {
-    return selectedColumns.map(column => encodeValue(Reflect.get(row, column)));
+    return selectedColumns.map(column => encodeValue(row[column as keyof Row]));
+  }
+
+  function areEqual(first: Row, second: Row): boolean {
+    return (
+      first === second ||
+      columns.every(
+        column => first[column as keyof Row] === second[column as keyof Row],
+      )
+    );
   }
 
   function indexRows(rows: Row[]): Map<string, Row> {
@@ -71,7 +84,7 @@ export function defineTable<Row extends object>(
   function writeRow(connection: SqlConnection, row: Row, previous?: Row): void {
     const changedColumns = valueColumns.filter(
       column =>
-        !previous || Reflect.get(row, column) !== Reflect.get(previous, column),
+        !previous || row[column as keyof Row] !== previous[column as keyof Row],
     );
     if (changedColumns.length === 0) {
       return;
@@ -89,7 +102,14 @@ export function defineTable<Row extends object>(
 
   return {
     syncRows(connection, previousRows, nextRows) {
-      const [previousPart, nextPart] = trimSharedRows(previousRows, nextRows);
+      const [previousPart, nextPart] = trimSharedRows(
+        previousRows,
+        nextRows,
+        areEqual,
+      );
+      if (previousPart.length + nextPart.length === 0) {
+        return;
+      }
       const previousByKey = indexRows(previousPart);
       const nextByKey = indexRows(nextPart);
       previousByKey.forEach((row, key) => {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { formatSchema } from '@domain/format/rulesSchema';
 import { deriveMatchState } from '@domain/match/deriveMatchState';
+import { alignEventFields } from '@domain/match/events/alignEventFields';
 import { matchEventSchema } from '@domain/match/events/MatchEvent';
 import { isOnTimeline } from '@domain/match/timeline/positions';
 import type { MatchRecord, MatchState } from '@domain/match/types';
@@ -29,7 +30,7 @@ const recordSchema: z.ZodType<MatchRecord> = z.object({
   rosters: z.object(mapTeams(() => playersSchema)),
   formatSnapshot: formatSchema,
   shootoutFirstTeam: z.enum(TEAMS),
-  events: z.array(matchEventSchema),
+  events: z.array(matchEventSchema.transform(alignEventFields)),
   returnedEventIds: z.array(z.string()),
 });
 

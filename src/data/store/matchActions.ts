@@ -93,9 +93,9 @@ export function createMatchActions(context: ActionContext): MatchActions {
           rewriteMatch(match);
         }
         return {
-          ...(changesSummary(transition) && {
-            history: loadHistoryPage(sqlConnection),
-          }),
+          history: changesSummary(transition)
+            ? loadHistoryPage(sqlConnection)
+            : getState().history,
           match,
           lastChange: change,
           restoreStack: getNextRestoreStack(

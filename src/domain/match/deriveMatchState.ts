@@ -1,4 +1,3 @@
-import { isCardEvent } from './events/MatchEvent';
 import type { MatchEvent } from './events/MatchEvent';
 import { sortInMatchOrder } from './events/matchOrder';
 import { listSecondCautions } from './rules/cards';
@@ -14,16 +13,29 @@ function groupEvents(events: MatchEvent[]): EventGroups {
     cards: [],
     substitutions: [],
     kicks: [],
+    timingEvents: [],
   };
   for (const event of events) {
-    if (event.type === 'goal') {
-      groups.goals.push(event);
-    } else if (event.type === 'subOut') {
-      groups.substitutions.push(event);
-    } else if (event.type === 'penalty') {
-      groups.kicks.push(event);
-    } else if (isCardEvent(event)) {
-      groups.cards.push(event);
+    switch (event.type) {
+      case 'corner':
+        break;
+      case 'goal':
+        groups.goals.push(event);
+        break;
+      case 'subOut':
+        groups.substitutions.push(event);
+        break;
+      case 'yellow':
+      case 'secondYellowRed':
+      case 'red':
+      case 'sinBin':
+        groups.cards.push(event);
+        break;
+      case 'penalty':
+        groups.kicks.push(event);
+        break;
+      default:
+        groups.timingEvents.push(event);
     }
   }
   return groups;
@@ -31,9 +43,9 @@ function groupEvents(events: MatchEvent[]): EventGroups {
 
 /** Computes the timeline, then the score and the kicks, and the status last. */
 export function deriveMatchState(record: MatchRecord): MatchState {
-  const timeline = buildTimeline(record);
   const orderedEvents = sortInMatchOrder(record.events);
   const groups = groupEvents(orderedEvents);
+  const timeline = buildTimeline(record, groups.timingEvents);
   const score = countByTeam(groups.goals);
   const shootout = getShootout(
     score.home === score.away ? groups.kicks : [],
@@ -44,10 +56,13 @@ export function deriveMatchState(record: MatchRecord): MatchState {
     record.formatSnapshot,
     groups.cards,
   );
-  const state = Object.assign(
-    { record, orderedEvents, score, shootout, sinBins, secondCautions },
-    timeline,
-    groups,
-  );
+  const state = Object.assign(timeline, groups, {
+    record,
+    orderedEvents,
+    score,
+    shootout,
+    sinBins,
+    secondCautions,
+  });
   return Object.assign(state, getOutcome(state));
 }

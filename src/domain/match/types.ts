@@ -40,6 +40,7 @@ export interface EventGroups {
   cards: CardEvent[];
   substitutions: SubstitutionEvent[];
   kicks: KickEvent[];
+  timingEvents: MatchEvent[];
 }
 
 export interface MatchState extends Timeline, EventGroups, Outcome {

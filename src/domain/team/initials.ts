@@ -6,7 +6,8 @@ const SYMBOL_SEQUENCES =
   /[\u{1f1e6}-\u{1f1ff}]{2}|\S(?:\ufe0f|[\u{1f3fb}-\u{1f3ff}]|[\u{e0020}-\u{e007f}]|\u200d\S)*/gu;
 
 function getUpperCaseInitial(word: string): string {
-  const initial = Array.from(word)[0] ?? '';
+  // Most Arabic club names start with the article, which is not their initial.
+  const initial = Array.from(word.replace(/^ال(?=.)/, ''))[0] ?? '';
   // Upper-casing can expand one letter to two, as in ß to SS.
   return Array.from(initial.toUpperCase())[0] ?? '';
 }

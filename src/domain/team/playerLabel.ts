@@ -1,4 +1,3 @@
-import { memoizeByText } from '../memoizeByText';
 import { normalizeDigits } from '../text';
 
 export const MAX_PLAYER_LABEL_LENGTH = 40;
@@ -32,7 +31,7 @@ const NUMBER_PATTERNS = [
  * forms that people type and that schema version 1 stored: `7`, `07`, `No. 7`,
  * `٧`, `7. Sam Lee`, `Sam Lee #7` and `Sam Lee (7)`.
  */
-export const parsePlayerLabel = memoizeByText((label): PlayerLabelParts => {
+export function parsePlayerLabel(label: string): PlayerLabelParts {
   const text = label.trim();
   const normalizedText = normalizeDigits(text);
   for (const pattern of NUMBER_PATTERNS) {
@@ -51,7 +50,7 @@ export const parsePlayerLabel = memoizeByText((label): PlayerLabelParts => {
     }
   }
   return { shirtNumber: null, name: text };
-});
+}
 
 /** Returns `Sam Lee`, `#7` or `#7 Sam Lee`. */
 export function formatPlayerLabel({

@@ -1,3 +1,4 @@
+import { memoizeByText } from '../memoizeByText';
 import { getNameKey } from '../text';
 import { getNameSimilarity } from './nameSimilarity';
 import type { PlayerLabelParts } from './playerLabel';
@@ -13,15 +14,36 @@ export interface PlayerResolution {
 
 interface Player extends PlayerLabelParts {
   label: string;
+  labelKey: string;
+  nameKey: string;
 }
 
 // Ranks an equal shirt number below equal letters and above a partial name.
 const SHIRT_NUMBER_SCORE = 3.5;
 
-function createPlayer(label: string): Player {
+const createPlayer = memoizeByText((label): Player => {
   const { shirtNumber, name } = parsePlayerLabel(label);
-  return { shirtNumber, name, label };
-}
+  return {
+    shirtNumber,
+    name,
+    label,
+    labelKey: getNameKey(label),
+    nameKey: getNameKey(name),
+  };
+});
+
+/** The ways in which typed text can equal a known player, strictest first. */
+const EQUALITY_CONDITIONS: ((typed: Player, known: Player) => boolean)[] = [
+  (typed, known) =>
+    known.name === '' && known.label === formatPlayerLabel(typed),
+  (typed, known) => known.labelKey === typed.labelKey,
+  (typed, known) =>
+    known.nameKey === typed.nameKey && known.shirtNumber === typed.shirtNumber,
+  (typed, known) =>
+    typed.shirtNumber === null && known.nameKey === typed.nameKey,
+  (typed, known) =>
+    typed.name === '' && known.shirtNumber === typed.shirtNumber,
+];
 
 /**
  * Returns the one of `knownLabels` that `text` identifies: the only player that
@@ -36,20 +58,9 @@ export function findKnownLabel(
   }
   const typed = createPlayer(text);
   const players = [...new Set(knownLabels)].map(createPlayer);
-  const hasEqualName = (player: Player): boolean =>
-    getNameKey(player.name) === getNameKey(typed.name);
-  const hasEqualNumber = (player: Player): boolean =>
-    player.shirtNumber === typed.shirtNumber;
-  const conditions: ((player: Player) => boolean)[] = [
-    player => typed.name === '' && player.label === formatPlayerLabel(typed),
-    player => getNameKey(player.label) === getNameKey(typed.label),
-    player => hasEqualName(player) && hasEqualNumber(player),
-    player => typed.shirtNumber === null && hasEqualName(player),
-    player => typed.name === '' && hasEqualNumber(player),
-  ];
-  const equalPlayers = conditions
-    .map(condition => players.filter(condition))
-    .find(selectedPlayers => selectedPlayers.length > 0);
+  const equalPlayers = EQUALITY_CONDITIONS.map(isEqual =>
+    players.filter(known => isEqual(typed, known)),
+  ).find(selectedPlayers => selectedPlayers.length > 0);
   return equalPlayers?.length === 1 ? equalPlayers[0]?.label : undefined;
 }
 

@@ -1,5 +1,4 @@
 import { MAX_PLAYER_LABEL_LENGTH } from '@domain/team/playerLabel';
-import { resolvePlayerLabel } from '@domain/team/resolvePlayerLabel';
 import type { Team } from '@domain/team/teams';
 import {
   countCharacters,
@@ -7,13 +6,13 @@ import {
   sanitizeText,
 } from '@domain/text';
 import {
+  findKnownPlayer,
   getPlayerFields,
   getPlayerTeam,
-  listKnownPlayers,
   mapPlayers,
   resolveEventPlayer,
 } from '../rules/knownPlayers';
-import { createPlayerChecker } from '../rules/playerChecks';
+import { findRefusal } from '../rules/playerChecks';
 import { getRemainingMs } from '../rules/sinBins';
 import { isPositionAvailable } from '../timeline/positionChoices';
 import { getPositionStartAt } from '../timeline/positions';
@@ -63,19 +62,12 @@ function transferPlayers(
   if (getPlayerTeam(previous) === getPlayerTeam(next)) {
     return next;
   }
-  const previousLabels = listKnownPlayers(
-    record,
-    getPlayerTeam(previous),
-    next.id,
+  return mapPlayers(
+    next,
+    label =>
+      findKnownPlayer(record, next, label) ??
+      (findKnownPlayer(record, previous, label) ? null : label),
   );
-  const nextLabels = listKnownPlayers(record, getPlayerTeam(next), next.id);
-  return mapPlayers(next, label => {
-    const resolved = resolvePlayerLabel(label, nextLabels);
-    if (resolved.isKnown) {
-      return resolved.label;
-    }
-    return resolvePlayerLabel(label, previousLabels).isKnown ? null : label;
-  });
 }
 
 export function setEventTeam(
@@ -134,7 +126,7 @@ export function setEventPlayer(
   if (countCharacters(label) > MAX_PLAYER_LABEL_LENGTH) {
     return { reason: 'nameTooLong' };
   }
-  const { refusal } = createPlayerChecker(state, event, field)(label);
+  const refusal = findRefusal(state, event, field, label);
   return refusal
     ? { reason: 'playerRefused', label, status: refusal }
     : updateEvent(record, { ...event, [field]: label });

@@ -32,30 +32,30 @@ function createEvent(
   const { type } = input;
   switch (type) {
     case 'goal':
-      return { ...base, type, team: input.team, player: null, goalType: null };
+      return { type, team: input.team, player: null, goalType: null, ...base };
     case 'yellow':
     case 'red':
     case 'sinBin':
-      return { ...base, type, team: input.team, player: null, note: null };
+      return { type, team: input.team, player: null, note: null, ...base };
     case 'subOut':
-      return { ...base, type, team: input.team, player: null, playerIn: null };
+      return { type, team: input.team, player: null, playerIn: null, ...base };
     case 'corner':
-      return { ...base, type, team: input.team };
+      return { type, team: input.team, ...base };
     case 'penalty':
       return {
-        ...base,
         type,
         team: getKickingTeam(state),
         scored: input.scored,
+        ...base,
       };
     case 'stoppageStart':
-      return { ...base, type, team: null, note: null };
+      return { type, team: null, note: null, ...base };
     case 'clockCorrection':
-      return { ...base, type, correctionMs: input.correctionMs };
+      return { type, correctionMs: input.correctionMs, ...base };
     case 'matchTermination':
-      return { ...base, type, isAbandoned: input.isAbandoned };
+      return { type, isAbandoned: input.isAbandoned, ...base };
     default:
-      return { ...base, type };
+      return { type, ...base };
   }
 }
 

@@ -1,4 +1,5 @@
 import type { MatchRecord } from '../types';
+import { alignEventFields } from './alignEventFields';
 import type { EventPosition, MatchEvent } from './MatchEvent';
 
 export type EventBase = EventPosition &
@@ -33,13 +34,10 @@ export function findEvent(
 
 /** Returns `record` with `event` appended, or in place of its earlier version. */
 export function putEvent(record: MatchRecord, event: MatchEvent): MatchRecord {
-  const isNew = event.seq > (record.events.at(-1)?.seq ?? 0);
-  return {
-    ...record,
-    events: isNew
-      ? record.events.concat(event)
-      : record.events.map(other => (other.id === event.id ? event : other)),
-  };
+  const events = record.events.slice();
+  const index = events.findIndex(other => other.seq === event.seq);
+  events[index < 0 ? events.length : index] = alignEventFields(event);
+  return { ...record, events };
 }
 
 export function removeEvent(

@@ -2,6 +2,7 @@ import { formatDuration, MINUTE_MS } from '@domain/duration';
 import { getTeamName } from '@domain/team/teams';
 import type { Team, TeamNames } from '@domain/team/teams';
 import { isolateText } from '@domain/text';
+import { isTimingEvent } from '../events/MatchEvent';
 import type { EventType, MatchEvent, PlayerEvent } from '../events/MatchEvent';
 import { formatPosition, getPeriodLabel } from '../timeline/positionLabels';
 import type { MatchState } from '../types';
@@ -92,8 +93,11 @@ export function describeEvent(state: MatchState, event: MatchEvent): string {
   if (event.type === 'periodStart' || event.type === 'periodEnd') {
     return name;
   }
+  const preposition = event.isInBreak || isTimingEvent(event) ? ' at' : '';
   const subject =
-    event.type === 'penalty' ? name : `${name} ${formatPosition(state, event)}`;
+    event.type === 'penalty'
+      ? name
+      : `${name}${preposition} ${formatPosition(state, event)}`;
   return 'team' in event && event.team
     ? `${subject} for ${formatTeamName(state.record, event.team)}`
     : subject;

@@ -55,13 +55,13 @@ test.each([
   [
     'stoppageStart, +5:00',
     'undo',
-    "Undo “Stoppage 1'”?",
+    "Undo “Stoppage at 1'”?",
     '1H continues with the clock at 05:00. The stoppage total becomes 0:00.',
   ],
   [
     'stoppageStart, setClock 5:00',
     'undo',
-    "Undo “Clock +5 min 1'”?",
+    "Undo “Clock +5 min at 1'”?",
     '1H continues with the clock at 00:00.',
   ],
   [

@@ -1,4 +1,7 @@
-import { resolvePlayerLabel } from '@domain/team/resolvePlayerLabel';
+import {
+  findKnownLabel,
+  resolvePlayerLabel,
+} from '@domain/team/resolvePlayerLabel';
 import { getOpponent } from '@domain/team/teams';
 import type { Team } from '@domain/team/teams';
 import { getNameKey } from '@domain/text';
@@ -38,31 +41,49 @@ export function mapPlayers(
 
 /**
  * Lists the roster of `team`, then everyone named for it in an event other
- * than `excludedEventId`.
+ * than `excludedEvent`.
  */
 export function listKnownPlayers(
   record: MatchRecord,
   team: Team,
-  excludedEventId?: string,
+  excludedEvent?: PlayerEvent,
 ): string[] {
-  const labels = new Set<string | null>(record.rosters[team]);
+  // Version 1 stored a name as typed, so one player can have several labels.
+  const labelsByKey = new Map<string, string>();
+  const seenLabels = new Set<string>();
+
+  function addLabel(label: string | null): void {
+    if (label !== null && !seenLabels.has(label)) {
+      const key = getNameKey(label);
+      seenLabels.add(label);
+      labelsByKey.set(key, labelsByKey.get(key) ?? label);
+    }
+  }
+
+  record.rosters[team].forEach(addLabel);
   for (const event of record.events) {
     if (
       isPlayerEvent(event) &&
-      event.id !== excludedEventId &&
-      getPlayerTeam(event) === team
+      getPlayerTeam(event) === team &&
+      event.seq !== excludedEvent?.seq
     ) {
-      labels.add(event.player).add(getPlayer(event, 'playerIn'));
-    }
-  }
-  // Version 1 stored a name as typed, so one player can have several labels.
-  const labelsByKey = new Map<string, string>();
-  for (const label of labels) {
-    if (label !== null && !labelsByKey.has(getNameKey(label))) {
-      labelsByKey.set(getNameKey(label), label);
+      addLabel(event.player);
+      addLabel(getCounterpart(event, 'player'));
     }
   }
   return [...labelsByKey.values()];
+}
+
+/** Returns the player of `event`'s side, in any other event, whom `text` identifies. */
+export function findKnownPlayer(
+  record: MatchRecord,
+  event: PlayerEvent,
+  text: string,
+): string | undefined {
+  const team = getPlayerTeam(event);
+  return record.rosters[team].includes(text)
+    ? text
+    : findKnownLabel(text, listKnownPlayers(record, team, event));
 }
 
 /** Returns the other player of a substitution, or null. */
@@ -82,7 +103,7 @@ export function resolveEventPlayer(
   field: PlayerField,
   text: string,
 ): ReturnType<typeof resolvePlayerLabel> {
-  const labels = listKnownPlayers(record, getPlayerTeam(event), event.id);
+  const labels = listKnownPlayers(record, getPlayerTeam(event), event);
   const counterpart = getCounterpart(event, field);
   if (counterpart !== null && !labels.includes(counterpart)) {
     labels.push(counterpart);

@@ -151,6 +151,18 @@ export function createPlayerChecker(
   };
 }
 
+/** Returns the status for which the rules refuse `label`, if any. */
+export function findRefusal(
+  state: MatchState,
+  event: PlayerEvent,
+  field: PlayerField,
+  label: string,
+): PlayerStatus | undefined {
+  return ROLE_RULES[getPlayerRole(event, field)].refused.length > 0
+    ? createPlayerChecker(state, event, field)(label).refusal
+    : undefined;
+}
+
 /** Lists the known players for `event[field]`, likely ones first. */
 export function listPlayerOptions(
   state: MatchState,

@@ -1,10 +1,10 @@
 import { playScript } from '@test/matchScript';
-import { buildTimeline } from './buildTimeline';
+import { deriveMatchState } from '../deriveMatchState';
 
 test('a record that starts more periods than its format has is rejected', () => {
   const { record } = playScript('periodEnd, periodStart').getMatch();
   const formatSnapshot = { ...record.formatSnapshot, periodCount: 1 };
-  expect(() => buildTimeline({ ...record, formatSnapshot })).toThrow(
+  expect(() => deriveMatchState({ ...record, formatSnapshot })).toThrow(
     'starts more periods than its format has',
   );
 });
@@ -15,6 +15,6 @@ test('a period whose end row is missing ends when the next one starts', () => {
   ).getMatch();
   const [, startEvent] = record.events;
   expect(
-    buildTimeline({ ...record, events: [startEvent] }).periodRuns[0].endedAt,
+    deriveMatchState({ ...record, events: [startEvent] }).periodRuns[0].endedAt,
   ).toBe(startEvent.at);
 });

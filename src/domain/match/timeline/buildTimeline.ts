@@ -1,6 +1,5 @@
 import { getPeriodSequence } from '@domain/format/periods';
 import type { PeriodDefinition } from '@domain/format/periods';
-import { isTeamEvent } from '../events/MatchEvent';
 import type {
   CorrectionEvent,
   MatchEvent,
@@ -77,16 +76,18 @@ function getLastEventAt(record: MatchRecord, run: PeriodRun): number {
  * Builds the period runs from the timing events. A repair can append an event
  * to an earlier period, so each is applied to the run of its own `period`.
  */
-export function buildTimeline(record: MatchRecord): Timeline {
+export function buildTimeline(
+  record: MatchRecord,
+  timingEvents: MatchEvent[],
+): Timeline {
   const sequence = getPeriodSequence(record.formatSnapshot);
   let currentRun = createRun(record, sequence[0], null);
   let termination: TerminationEvent | null = null;
   const periodRuns = [currentRun];
 
-  for (const event of record.events) {
-    if (isTeamEvent(event)) {
-      continue;
-    }
+  for (const event of [...timingEvents].sort(
+    (first, second) => first.seq - second.seq,
+  )) {
     const run = findRun({ periodRuns }, event.period) ?? currentRun;
     const lastStoppage = run.stoppages.at(-1);
     if (event.type === 'periodStart') {

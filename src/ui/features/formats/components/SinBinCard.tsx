@@ -28,8 +28,7 @@ export function SinBinCard(): ReactNode {
       <RuleSwitch
         name="sinBinUsesPlayingTime"
         label="Playing time only"
-        hint="The countdown pauses during stoppages and breaks."
-        offHint="The countdown runs through stoppages and breaks."
+        hint="Pauses the countdown in stoppages and breaks."
         testID="format-sin-bin-playing-time"
       />
       <RuleSwitch
