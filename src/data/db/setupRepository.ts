@@ -36,8 +36,10 @@ function listRecentTeams(connection: SqlConnection): RecentTeam[] {
   const teams = new Map<string, RecentTeam>();
   for (const { name, ...row } of rows) {
     const kitColor = kitColorSchema.safeParse(row.kitColor).data;
-    const players = parseJsonColumn(playersSchema, row.players);
-    if (kitColor && players && !teams.has(getNameKey(name))) {
+    const players =
+      !teams.has(getNameKey(name)) &&
+      parseJsonColumn(playersSchema, row.players);
+    if (kitColor && players) {
       teams.set(getNameKey(name), { name, kitColor, players });
     }
   }

@@ -84,7 +84,9 @@ export function createSetupActions(context: ActionContext): SetupActions {
             damagedMatch: null,
             lastChange: null,
             restoreStack: [],
-            savedFormats: listFormats(sqlConnection),
+            savedFormats: newFormatName
+              ? listFormats(sqlConnection)
+              : getState().savedFormats,
             history: loadHistoryPage(sqlConnection),
           };
         },

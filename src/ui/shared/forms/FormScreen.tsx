@@ -1,5 +1,4 @@
-import type { NavigationAction } from '@react-navigation/native';
-import { createContext, useCallback, useEffect, useRef } from 'react';
+import { createContext, useCallback, useRef } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { Button } from '../components/Button';
@@ -8,10 +7,10 @@ import { Card } from '../components/Card';
 import { Screen } from '../components/Screen';
 import { ScreenHeader } from '../components/ScreenHeader';
 import { useIsKeyboardVisible } from '../hooks/useIsKeyboardVisible';
-import { useStackNavigation } from '../navigation/routes';
 import type { SheetController } from '../sheets/useSheet';
 import { layout, SIZES, SPACING, useIsCompact } from '../theme';
 import { useDiscardConfirmation } from './useDiscardConfirmation';
+import type { FormExit } from './useFormExit';
 
 /** Keeps the title of a card in view above its first field. */
 const SCROLL_MARGIN = SIZES.control;
@@ -25,8 +24,7 @@ interface FormScreenProps {
   title: string;
   hasUnsavedChanges: boolean;
   onDiscard?: () => void;
-  /** Set once the form is saved: it is dispatched without a confirmation. */
-  exitAction: NavigationAction | null;
+  exit: FormExit;
   sheet: SheetController<ReactElement>;
   /** Stays above the submit button if there is room, or else ends the form. */
   summary?: ReactNode;
@@ -40,25 +38,19 @@ export function FormScreen({
   title,
   hasUnsavedChanges,
   onDiscard,
-  exitAction,
+  exit,
   sheet,
   summary,
   submitButton,
   onSubmit,
   children,
 }: FormScreenProps): ReactNode {
-  const navigation = useStackNavigation();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
   const isCompact = useIsCompact();
   const isSummaryFixed = !useIsKeyboardVisible() && !isCompact;
 
-  useDiscardConfirmation(hasUnsavedChanges && !exitAction, sheet, onDiscard);
-  useEffect(() => {
-    if (exitAction) {
-      navigation.dispatch(exitAction);
-    }
-  }, [navigation, exitAction]);
+  useDiscardConfirmation(hasUnsavedChanges, exit, sheet, onDiscard);
 
   const scrollToField = useCallback((field: View) => {
     if (contentRef.current) {
@@ -70,7 +62,7 @@ export function FormScreen({
 
   function submitForm(): void {
     // The button can be pressed again while the saved form is leaving.
-    if (!exitAction) {
+    if (!exit.isLeaving()) {
       Keyboard.dismiss();
       sheet.closeSheet();
       onSubmit();

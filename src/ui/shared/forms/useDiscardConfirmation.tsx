@@ -7,16 +7,22 @@ import { useStableCallback } from '../hooks/useStableCallback';
 import { useStackNavigation } from '../navigation/routes';
 import { ConfirmStep } from '../sheets/ConfirmStep';
 import type { SheetController } from '../sheets/useSheet';
+import type { FormExit } from './useFormExit';
 
 /** While `isEnabled`, asks in `sheet` before the screen is removed. */
 export function useDiscardConfirmation(
   isEnabled: boolean,
+  exit: FormExit,
   sheet: SheetController<ReactElement>,
   onDiscard?: () => void,
 ): void {
   const navigation = useStackNavigation();
   const [removal, setRemoval] = useState<{ action: NavigationAction }>();
-  usePreventRemove(isEnabled, ({ data }) => setRemoval({ ...data }));
+  usePreventRemove(isEnabled, ({ data }) =>
+    exit.isLeaving()
+      ? navigation.dispatch(data.action)
+      : setRemoval({ ...data }),
+  );
 
   const showConfirmation = useStableCallback((action: NavigationAction) => {
     Keyboard.dismiss();

@@ -1,13 +1,16 @@
-import { useEffect, useMemo, useRef, useState } from 'react';
+import { useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
-import { FlatList } from 'react-native';
+import { ScrollView } from 'react-native';
+import type { NativeScrollEvent } from 'react-native';
 import { isTeamEvent } from '@domain/match/events/MatchEvent';
 import type { MatchEvent } from '@domain/match/events/MatchEvent';
 import type { MatchState } from '@domain/match/types';
 import { useStableCallback } from '@ui/shared/hooks/useStableCallback';
-import { layout } from '@ui/shared/theme';
+import { layout, SIZES } from '@ui/shared/theme';
 import { EventDivider, EventItem } from './EventItem';
 import { getDividerText, getItemContent } from './eventRowContent';
+
+const MIN_PAGE_SIZE = 12;
 
 interface EventListProps {
   match: MatchState;
@@ -19,7 +22,11 @@ interface EventListProps {
   onEventPress?: (eventId: string) => void;
 }
 
-/** The event log, newest first in match order. */
+/**
+ * The event log, newest first in match order. It mounts pages of rows as they
+ * are scrolled to. When a row is prepended, FlatList renders every cell again,
+ * and FlashList reorders its views, which screen readers follow.
+ */
 export function EventList({
   match,
   header,
@@ -27,8 +34,12 @@ export function EventList({
   followsNewestEvent = false,
   onEventPress,
 }: EventListProps): ReactNode {
-  const listRef = useRef<FlatList<MatchEvent>>(null);
-  const [isScrolled, setIsScrolled] = useState(false);
+  const listRef = useRef<ScrollView>(null);
+  const isScrolledRef = useRef(false);
+  const [pageSize, setPageSize] = useState(MIN_PAGE_SIZE);
+  const [pageCount, setPageCount] = useState(1);
+  const mountedPageCount = useDeferredValue(pageCount, 0);
+  const rowCount = mountedPageCount * pageSize;
   // A stoppage is one row, at its start.
   const events = useMemo(
     () =>
@@ -39,21 +50,39 @@ export function EventList({
   );
   const newestEventId = events[0]?.id;
   const scrollToNewest = useStableCallback(() => {
-    if (isScrolled && followsNewestEvent) {
-      listRef.current?.scrollToOffset({ offset: 0, animated: false });
+    if (isScrolledRef.current && followsNewestEvent) {
+      listRef.current?.scrollTo({ y: 0, animated: false });
     }
   });
   useEffect(scrollToNewest, [newestEventId, scrollToNewest]);
 
-  function renderEvent({ item: event }: { item: MatchEvent }): ReactElement {
+  function handleScroll({
+    contentOffset,
+    contentSize,
+    layoutMeasurement,
+  }: NativeScrollEvent): void {
+    isScrolledRef.current = contentOffset.y > 0;
+    if (!isScrolledRef.current) {
+      setPageCount(1);
+    } else if (
+      contentSize.height - contentOffset.y <
+      3 * layoutMeasurement.height
+    ) {
+      setPageCount(mountedPageCount + Number(rowCount < events.length));
+    }
+  }
+
+  function renderEvent(event: MatchEvent): ReactElement {
     return isTeamEvent(event) || event.type === 'penalty' ? (
       <EventItem
+        key={event.id}
         eventId={event.id}
         onPress={onEventPress}
         {...getItemContent(match, event, onEventPress !== undefined)}
       />
     ) : (
       <EventDivider
+        key={event.id}
         eventId={event.id}
         onPress={event.type === 'matchTermination' ? undefined : onEventPress}
         text={getDividerText(match, event)}
@@ -62,24 +91,26 @@ export function EventList({
   }
 
   return (
-    // FlashList recycles views out of order when rows are prepended, and
-    // screen readers follow view order.
-    <FlatList
+    <ScrollView
       ref={listRef}
-      data={events}
-      renderItem={renderEvent}
-      onScroll={({ nativeEvent }) =>
-        setIsScrolled(nativeEvent.contentOffset.y > 0)
+      onScroll={event => handleScroll(event.nativeEvent)}
+      // A page overfills the list, so that it can always be scrolled.
+      onLayout={({ nativeEvent }) =>
+        setPageSize(
+          Math.max(
+            MIN_PAGE_SIZE,
+            Math.ceil(nativeEvent.layout.height / SIZES.control) + 1,
+          ),
+        )
       }
-      initialNumToRender={8}
-      // Few mounted rows keep a save fast. Scrolling needs rows rendered well
-      // ahead, because the list adds them at low priority.
-      windowSize={isScrolled ? 21 : 2}
-      ListHeaderComponent={header}
-      ListFooterComponent={footer}
+      scrollEventThrottle={50}
       tabIndex={0}
       style={layout.fill}
       testID="event-list"
-    />
+    >
+      {header}
+      {events.slice(0, rowCount).map(renderEvent)}
+      {rowCount >= events.length && footer}
+    </ScrollView>
   );
 }

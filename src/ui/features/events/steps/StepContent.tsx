@@ -1,4 +1,6 @@
+import { Activity, memo } from 'react';
 import type { ComponentType, ReactNode } from 'react';
+import { isPlayerEvent } from '@domain/match/events/MatchEvent';
 import type { MatchEvent } from '@domain/match/events/MatchEvent';
 import { findEvent } from '@domain/match/events/recordEdits';
 import {
@@ -21,6 +23,7 @@ import {
   PeriodEndStep,
 } from '../confirms/ConfirmSteps';
 import { EventListStep, OptionsStep } from '../options/OptionsSteps';
+import { useUpcomingSteps } from '../hooks/useUpcomingSteps';
 import type { StepKind, StepProps } from './MatchStep';
 import { PlayerIdentityStep } from '../players/PlayerIdentityStep';
 import { PlayerQuestionStep } from '../players/PlayerQuestionStep';
@@ -67,17 +70,33 @@ const STEP_COMPONENTS: {
   eventList: EventListStep,
 };
 
-export function StepContent({ match, step }: StepProps): ReactNode {
+const StepView = memo(({ match, step }: StepProps): ReactNode => {
   const Step = STEP_COMPONENTS[step.kind] as ComponentType<
     StepProps & { event: MatchEvent | null }
   >;
   const event =
     'eventId' in step ? findEvent(match.record, step.eventId) : null;
-  // The key gives each player of a substitution an empty text field.
-  const key = step.kind === 'player' ? step.field : undefined;
   return (
-    event !== undefined && (
-      <Step key={key} match={match} step={step} event={event} />
-    )
+    event !== undefined && <Step match={match} step={step} event={event} />
   );
+});
+
+/** Gives each team and field its own player step, with its own typed text. */
+function getStepKey({ match, step }: StepProps): string {
+  const event = step.kind === 'player' && findEvent(match.record, step.eventId);
+  return event && isPlayerEvent(event)
+    ? `${event.team}:${step.field}`
+    : step.kind;
+}
+
+/** Shows `step`, and renders the steps that can follow it in the background. */
+export function StepContent(current: StepProps): ReactNode {
+  return [current, ...useUpcomingSteps(current)].map(props => (
+    <Activity
+      key={getStepKey(props)}
+      mode={props === current ? 'visible' : 'hidden'}
+    >
+      <StepView {...props} />
+    </Activity>
+  ));
 }

@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import type { ReactNode } from 'react';
-import { DeferredContent } from '@ui/shared/forms/DeferredContent';
+import { DeferredContent } from '@ui/shared/components/DeferredContent';
 import { SinBinCard } from './SinBinCard';
 import { SubstitutionsCard } from './SubstitutionsCard';
 import { TieBreakCard } from './TieBreakCard';

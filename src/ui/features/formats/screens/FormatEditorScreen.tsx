@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions } from '@react-navigation/native';
-import type { NavigationAction } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
@@ -18,6 +17,7 @@ import {
 import { Card } from '@ui/shared/components/Card';
 import { FormScreen } from '@ui/shared/forms/FormScreen';
 import { LabelledTextField } from '@ui/shared/forms/LabelledTextField';
+import { useFormExit } from '@ui/shared/forms/useFormExit';
 import { useSubmit } from '@ui/shared/hooks/useSubmit';
 import type { RouteProps } from '@ui/shared/navigation/routes';
 import { useSheet } from '@ui/shared/sheets/useSheet';
@@ -31,7 +31,7 @@ export function FormatEditorScreen({
   const { store } = useServices();
   const savedFormats = useStoreState(state => state.savedFormats);
   const sheet = useSheet<ReactElement>();
-  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
+  const exit = useFormExit(StackActions.pop());
   const editedFormat = params?.mode === 'edit' ? params.source : undefined;
   const baseRules = params?.source ?? DEFAULT_RULES;
   // One id for every attempt, since a save that failed may have been applied.
@@ -62,7 +62,7 @@ export function FormatEditorScreen({
     form.handleSubmit(({ name, rules }) =>
       store.actions.saveFormat(
         { id, name, isPreset: false, ...rules },
-        { resubmit, onCommit: () => setExitAction(StackActions.pop()) },
+        { resubmit, onCommit: exit.leaveScreen },
       ),
     )(),
   );
@@ -72,7 +72,7 @@ export function FormatEditorScreen({
       <FormScreen
         title={editedFormat ? 'Edit format' : 'New format'}
         hasUnsavedChanges={form.formState.isDirty}
-        exitAction={exitAction}
+        exit={exit}
         sheet={sheet}
         summary={<RulesSummary />}
         submitButton={{

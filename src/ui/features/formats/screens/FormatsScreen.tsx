@@ -7,7 +7,7 @@ import { Button } from '@ui/shared/components/Button';
 import { Screen } from '@ui/shared/components/Screen';
 import { ScreenHeader } from '@ui/shared/components/ScreenHeader';
 import { ThemedText } from '@ui/shared/components/ThemedText';
-import { DeferredContent } from '@ui/shared/forms/DeferredContent';
+import { DeferredContent } from '@ui/shared/components/DeferredContent';
 import type { RouteProps } from '@ui/shared/navigation/routes';
 import { useSheet } from '@ui/shared/sheets/useSheet';
 import { useStoreState } from '@ui/shared/StoreContext';

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { AddEventButton, EventList } from '@ui/features/events';
 import type { MatchProps } from '@ui/features/events';
 import { EditableKickBoard, KickBoard } from '@ui/features/shootout';
+import { DeferredContent } from '@ui/shared/components/DeferredContent';
 import { ThemedText } from '@ui/shared/components/ThemedText';
 import { layout, SPACING } from '@ui/shared/theme';
 import { CardsCard } from './CardsCard';
@@ -27,15 +28,17 @@ export function MatchReport({
       header={
         <View style={[layout.page, styles.header]}>
           <ResultCard match={match} />
-          {match.kicks.length > 0 && <Board match={match} />}
-          {match.cards.length > 0 && <CardsCard match={match} />}
-          <TotalsCard match={match} />
-          <View style={layout.row}>
-            <ThemedText role="heading" variant="label" style={layout.fill}>
-              Events
-            </ThemedText>
-            {onEventPress && <AddEventButton style={styles.addButton} />}
-          </View>
+          <DeferredContent>
+            {match.kicks.length > 0 && <Board match={match} />}
+            {match.cards.length > 0 && <CardsCard match={match} />}
+            <TotalsCard match={match} />
+            <View style={layout.row}>
+              <ThemedText role="heading" variant="label" style={layout.fill}>
+                Events
+              </ThemedText>
+              {onEventPress && <AddEventButton style={styles.addButton} />}
+            </View>
+          </DeferredContent>
         </View>
       }
     />

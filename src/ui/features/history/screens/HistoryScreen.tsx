@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useEffect } from 'react';
+import { useDeferredValue, useEffect } from 'react';
 import type { ReactNode } from 'react';
 import type { MatchSummary } from '@data/db/historyRepository';
 import { MessagePanel } from '@ui/shared/components/MessagePanel';
@@ -10,6 +10,9 @@ import { useStoreActions, useStoreState } from '@ui/shared/StoreContext';
 import { DeleteMatchStep } from '../components/DeleteMatchStep';
 import { HistoryItem } from '../components/HistoryItem';
 import { getDayText } from '../summaryText';
+
+/** The rest of the list mounts while the screen slides in. */
+const INITIAL_MATCH_COUNT = 2;
 
 function getDayHeading(
   match: MatchSummary,
@@ -22,6 +25,7 @@ function getDayHeading(
 export function HistoryScreen(): ReactNode {
   const { loadFirstHistoryPage, loadNextHistoryPage } = useStoreActions();
   const matches = useStoreState(state => state.history.matches);
+  const isComplete = useDeferredValue(true, false);
   const sheet = useSheet<MatchSummary>();
   // Leaving drops the later pages, so the next visit lays out only one.
   useEffect(() => loadFirstHistoryPage, [loadFirstHistoryPage]);
@@ -46,7 +50,7 @@ export function HistoryScreen(): ReactNode {
         />
       ) : (
         <FlashList
-          data={matches}
+          data={isComplete ? matches : matches.slice(0, INITIAL_MATCH_COUNT)}
           keyExtractor={match => match.id}
           renderItem={({ item, index }) => (
             <HistoryItem
@@ -57,7 +61,7 @@ export function HistoryScreen(): ReactNode {
           )}
           maintainVisibleContentPosition={{ disabled: true }}
           drawDistance={100}
-          onEndReached={loadNextHistoryPage}
+          onEndReached={isComplete ? loadNextHistoryPage : undefined}
           onEndReachedThreshold={1}
           testID="history-list"
         />

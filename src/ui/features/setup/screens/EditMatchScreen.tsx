@@ -1,6 +1,5 @@
 import { StackActions } from '@react-navigation/native';
-import type { NavigationAction } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { UNSAVED_FORMAT } from '@domain/format/presets';
@@ -17,8 +16,9 @@ import {
   SettingLocksContext,
 } from '@ui/features/formats';
 import { ThemedText } from '@ui/shared/components/ThemedText';
-import { DeferredContent } from '@ui/shared/forms/DeferredContent';
+import { DeferredContent } from '@ui/shared/components/DeferredContent';
 import { FormScreen } from '@ui/shared/forms/FormScreen';
+import { useFormExit } from '@ui/shared/forms/useFormExit';
 import { useSubmit } from '@ui/shared/hooks/useSubmit';
 import { SheetStep } from '@ui/shared/sheets/SheetStep';
 import { useSheet } from '@ui/shared/sheets/useSheet';
@@ -51,8 +51,7 @@ export function EditMatchScreen(): ReactNode {
   const form = useEditMatchForm(match.record, minSubLimit);
   const { isDirty } = form.formState;
   const sheet = useSheet<ReactElement>();
-  const [exitAction, setExitAction] = useState<NavigationAction | null>(null);
-  const closeScreen = (): void => setExitAction(StackActions.pop());
+  const exit = useFormExit(StackActions.pop());
 
   function saveSetup(setup: MatchSetup, resubmit: () => void): void {
     const command = { name: 'editMatch', setup } as const;
@@ -68,13 +67,13 @@ export function EditMatchScreen(): ReactNode {
         <EditConfirmStep
           command={command}
           preview={preview}
-          onCommit={closeScreen}
+          onCommit={exit.leaveScreen}
         />,
       );
     } else {
       store.actions.dispatchCommand(command, {
         resubmit,
-        onCommit: closeScreen,
+        onCommit: exit.leaveScreen,
       });
     }
   }
@@ -83,7 +82,7 @@ export function EditMatchScreen(): ReactNode {
   const submitForm = useSubmit(resubmit =>
     isDirty
       ? form.handleSubmit(setup => saveSetup(setup, resubmit))()
-      : closeScreen(),
+      : exit.leaveScreen(),
   );
 
   return (
@@ -91,7 +90,7 @@ export function EditMatchScreen(): ReactNode {
       <FormScreen
         title="Edit match"
         hasUnsavedChanges={isDirty}
-        exitAction={exitAction}
+        exit={exit}
         sheet={sheet}
         summary={!isFinished && <RulesSummary />}
         submitButton={{

@@ -1,4 +1,4 @@
-import { CommonActions } from '@react-navigation/native';
+import { StackActions } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import type { ReactElement, ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
@@ -10,9 +10,10 @@ import { RulesForm } from '@ui/features/formats';
 import { LiveMatchQuestionStep } from '@ui/features/home';
 import { Card } from '@ui/shared/components/Card';
 import { ThemedText } from '@ui/shared/components/ThemedText';
-import { DeferredContent } from '@ui/shared/forms/DeferredContent';
+import { DeferredContent } from '@ui/shared/components/DeferredContent';
 import { FormScreen } from '@ui/shared/forms/FormScreen';
 import { LabelledTextField } from '@ui/shared/forms/LabelledTextField';
+import { useFormExit } from '@ui/shared/forms/useFormExit';
 import { useSubmit } from '@ui/shared/hooks/useSubmit';
 import type { RouteProps } from '@ui/shared/navigation/routes';
 import { useSheet } from '@ui/shared/sheets/useSheet';
@@ -24,11 +25,6 @@ import { setupDraftSchema } from '../form/setupDraft';
 import { useDraftStorage } from '../hooks/useDraftStorage';
 import { useFormatSelection } from '../hooks/useFormatSelection';
 import { useSetupForm } from '../hooks/useSetupForm';
-
-// A reset, so that Back from the match never leads to Setup.
-const OPEN_LIVE_MATCH = CommonActions.reset({
-  routes: [{ name: 'Home' }, { name: 'LiveMatch' }],
-});
 
 export function SetupScreen({ route }: RouteProps<'Setup'>): ReactNode {
   const { loadSetupDraft, loadSetupSuggestions, startMatch } =
@@ -52,7 +48,8 @@ export function SetupScreen({ route }: RouteProps<'Setup'>): ReactNode {
   });
 
   const sheet = useSheet<ReactElement>();
-  const [hasStarted, setHasStarted] = useState(false);
+  // Replaced, so that Back from the match never leads to Setup.
+  const exit = useFormExit(StackActions.replace('LiveMatch'));
   const discardedMatchIdRef = useRef(route.params?.discardedMatchId);
 
   function kickOffMatch(
@@ -67,7 +64,7 @@ export function SetupScreen({ route }: RouteProps<'Setup'>): ReactNode {
 
     const result = startMatch(
       { ...command, discardedMatchId: discardedMatchIdRef.current },
-      { resubmit, onCommit: () => setHasStarted(true) },
+      { resubmit, onCommit: exit.leaveScreen },
     );
     if (isViolation(result)) {
       sheet.showStep(
@@ -89,7 +86,7 @@ export function SetupScreen({ route }: RouteProps<'Setup'>): ReactNode {
         title="New match"
         hasUnsavedChanges={isDirty || hasStoredDraft}
         onDiscard={deleteDraft}
-        exitAction={hasStarted ? OPEN_LIVE_MATCH : null}
+        exit={exit}
         sheet={sheet}
         submitButton={{
           label: 'Kick off',
@@ -105,8 +102,8 @@ export function SetupScreen({ route }: RouteProps<'Setup'>): ReactNode {
             recentTeams={suggestions.recentTeams}
           />
         ))}
-        <FormatCard {...selection} />
         <DeferredContent>
+          <FormatCard {...selection} />
           <ThemedText
             variant="caption"
             color="secondary"
