@@ -77,8 +77,8 @@ export function createEventAt(
   return createEvent(state, createEventBase(state.record, at, position), input);
 }
 
-function getLastTimingEventAt({ record }: MatchState): number {
-  return Math.max(...record.events.filter(isTimingEvent).map(({ at }) => at));
+function getLastTimingEventAt({ timingEvents }: MatchState): number {
+  return Math.max(...timingEvents.map(({ at }) => at));
 }
 
 /** Records an event as it happens. `at` is the time of the user's tap. */

@@ -25,28 +25,38 @@ export function createEventBase(
   };
 }
 
+/** Searches from the end, since most commands address a recent event. */
+function findEventIndex({ events }: MatchRecord, eventId: string): number {
+  let index = events.length - 1;
+  while (index >= 0 && events[index]?.id !== eventId) {
+    index -= 1;
+  }
+  return index;
+}
+
 export function findEvent(
   record: MatchRecord,
   eventId: string,
 ): MatchEvent | undefined {
-  return record.events.find(event => event.id === eventId);
+  return record.events[findEventIndex(record, eventId)];
 }
 
 /** Returns `record` with `event` appended, or in place of its earlier version. */
 export function putEvent(record: MatchRecord, event: MatchEvent): MatchRecord {
   const events = record.events.slice();
-  const index = events.findIndex(other => other.seq === event.seq);
-  events[index < 0 ? events.length : index] = alignEventFields(event);
+  const isNew = event.seq > (events.at(-1)?.seq ?? 0);
+  events[isNew ? events.length : findEventIndex(record, event.id)] =
+    alignEventFields(event);
   return { ...record, events };
 }
 
 export function removeEvent(
   record: MatchRecord,
-  { id }: MatchEvent,
+  { id, seq }: MatchEvent,
 ): MatchRecord {
   return {
     ...record,
-    events: record.events.filter(event => event.id !== id),
+    events: record.events.filter(event => event.seq !== seq),
     returnedEventIds: record.returnedEventIds.filter(eventId => eventId !== id),
   };
 }

@@ -51,16 +51,16 @@ export function listSecondCautions(
 
 /** Returns the yellows whose stored type is outdated, with the right type. */
 export function listReclassifiedYellows(state: MatchState): CardEvent[] {
-  const secondCautions = new Set(state.secondCautions);
+  const { secondCautions } = state;
   return state.cards
     .filter(
       card =>
         isYellowCard(card) &&
-        secondCautions.has(card) !== (card.type === 'secondYellowRed'),
+        secondCautions.includes(card) !== (card.type === 'secondYellowRed'),
     )
     .map(card => ({
       ...card,
-      type: secondCautions.has(card) ? 'secondYellowRed' : 'yellow',
+      type: secondCautions.includes(card) ? 'secondYellowRed' : 'yellow',
     }));
 }
 
