@@ -1,5 +1,5 @@
 import { parseArgs } from 'node:util';
-import { bundleChildScript } from './bundleChildScript';
+import { bundleNodeModule } from '../bundleNodeModule';
 import {
   executeMigrationRun,
   prepareMigrationReference,
@@ -24,9 +24,12 @@ function parseRunCount(): number {
 
 async function main(sharedDirectory: string): Promise<void> {
   const runCount = parseRunCount();
-  const childPath = await bundleChildScript('child', sharedDirectory);
-  const migrationChildPath = await bundleChildScript(
-    'migrationChild',
+  const childPath = await bundleNodeModule(
+    `${__dirname}/child.ts`,
+    sharedDirectory,
+  );
+  const migrationChildPath = await bundleNodeModule(
+    `${__dirname}/migrationChild.ts`,
     sharedDirectory,
   );
   const migrationReference = prepareMigrationReference(sharedDirectory);

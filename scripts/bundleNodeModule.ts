@@ -1,13 +1,14 @@
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
 /**
- * Bundles `<name>.ts` into `outputDirectory` and returns the bundle's path.
- * Loading TypeScript in every child would take most of each run's time.
+ * Bundles `sourcePath` into `outputDirectory` and returns the bundle's path. A
+ * bundle starts without compiling, and runs without tsx's import wrappers.
  */
-export async function bundleChildScript(
-  name: string,
+export async function bundleNodeModule(
+  sourcePath: string,
   outputDirectory: string,
 ): Promise<string> {
+  const fileName = `${basename(sourcePath, '.ts')}.cjs`;
   const vite = await import('vite');
   await vite.build({
     configFile: false,
@@ -16,25 +17,25 @@ export async function bundleChildScript(
       alias: [
         {
           find: /^@(domain|data)\//,
-          replacement: `${__dirname}/../../src/$1/`,
+          replacement: `${__dirname}/../src/$1/`,
         },
-        { find: /^@test\//, replacement: `${__dirname}/../../test/` },
+        { find: /^@test\//, replacement: `${__dirname}/../test/` },
       ],
     },
     ssr: { noExternal: true, external: ['libsql'] },
     build: {
-      ssr: join(__dirname, `${name}.ts`),
+      ssr: sourcePath,
       outDir: outputDirectory,
       emptyOutDir: false,
       rolldownOptions: {
         output: {
           format: 'cjs',
-          entryFileNames: `${name}.cjs`,
+          entryFileNames: fileName,
           // A native addon cannot be bundled.
           paths: { libsql: require.resolve('libsql') },
         },
       },
     },
   });
-  return join(outputDirectory, `${name}.cjs`);
+  return join(outputDirectory, fileName);
 }
