@@ -2,10 +2,8 @@ import * as z from 'zod';
 import type { MatchSetup } from '@domain/match/types';
 import { getDefaultKitColors, KIT_COLORS } from '@domain/team/kitColors';
 import { findRosterError } from '@domain/team/roster';
-import { teamNameSchema } from '@domain/team/teamNameSchema';
+import { createTeamNamesSchema } from '@domain/team/teamNameSchema';
 import { mapTeams } from '@domain/team/teams';
-import type { TeamNames } from '@domain/team/teams';
-import { getNameKey } from '@domain/text';
 import { resolveRoster } from './resolveRoster';
 import {
   createRosterInput,
@@ -50,28 +48,6 @@ export function createTeamsInput({
   };
 }
 
-function createNameSchema(storedName?: string): z.ZodType<string, string> {
-  return storedName === undefined
-    ? teamNameSchema
-    : z.literal(storedName).or(teamNameSchema);
-}
-
-function createNamesSchema(
-  stored?: TeamNames,
-): z.ZodType<TeamNames, TeamNames> {
-  return z
-    .object({
-      homeName: createNameSchema(stored?.homeName),
-      awayName: createNameSchema(stored?.awayName),
-    })
-    .refine(
-      ({ homeName, awayName }) =>
-        getNameKey(homeName) !== getNameKey(awayName) ||
-        (homeName === stored?.homeName && awayName === stored.awayName),
-      { path: ['awayName'], message: 'Give the two teams different names.' },
-    );
-}
-
 function createRosterSchema(
   storedPlayers: readonly string[] = [],
 ): z.ZodType<string[], RosterInput> {
@@ -99,7 +75,7 @@ export function createTeamsFormSchema(
 ): z.ZodType<TeamsSetup, TeamsInput> {
   return z
     .object({
-      names: createNamesSchema(stored),
+      names: createTeamNamesSchema(stored),
       chosenColors: teamsInputSchema.shape.chosenColors,
       rosters: z.object(
         mapTeams(team => createRosterSchema(stored?.rosters[team])),
