@@ -91,6 +91,8 @@ export async function runScenario(
   async function recordGoalWithDoubleTap(): Promise<void> {
     await suspendUntil(KICK_OFF_MS + 3 * MINUTE_MS);
     await app.pressView('action-goal');
+    // The roster is prerendered by now, and must be hidden.
+    assert.deepEqual(app.getTexts('player-option'), []);
     const point = await app.pressView('team-home');
     // The second touch lands on the button that has replaced the team's.
     await app.pressView('player-option', { text: 'Kim', point });
