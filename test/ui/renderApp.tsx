@@ -1,7 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState } from 'react-native';
 import type { ReactTestInstance } from 'react-test-renderer';
-import { loadMatchIfValid } from '@data/db/loadMatch';
+import { loadMatch } from '@data/db/loadMatch';
 import { App } from '@ui/app/App';
 import { TICK_INTERVAL_MS } from '@ui/shared/hooks/useClockTick';
 import type { MatchDriver } from '../createMatchDriver';
@@ -56,7 +56,7 @@ export async function relaunchApp(driver: Pick<MatchDriver, 'services'>) {
 /** Reads from the database the match that `driver` started. */
 export function loadStoredMatch(driver: MatchDriver) {
   const { id } = driver.getMatch().record;
-  return loadMatchIfValid(driver.services.sqlConnection, id)!;
+  return loadMatch(driver.services.sqlConnection, id)!;
 }
 
 /** Returns the newest event or divider row whose text matches `pattern`. */

@@ -7,13 +7,6 @@ export class NewerSchemaError extends Error {
   }
 }
 
-/** The rows of one match are invalid. The rest of the database is usable. */
-export class InvalidMatchError extends Error {
-  constructor(matchId: string, cause: unknown) {
-    super(`Match ${matchId} has invalid rows: ${cause}`);
-  }
-}
-
 // Drivers expose result codes differently, but all include SQLite's message.
 
 export function isCorruptionError(error: unknown): boolean {

@@ -8,7 +8,6 @@ import type { MatchRecord, MatchState } from '@domain/match/types';
 import { KIT_COLORS } from '@domain/team/kitColors';
 import { mapTeams, TEAMS } from '@domain/team/teams';
 import { decodeBooleans } from './decodeBooleans';
-import { InvalidMatchError } from './errors';
 import type { SqlConnection, SqlRow } from './SqlConnection';
 
 const BOOLEAN_EVENT_COLUMNS = [
@@ -39,7 +38,7 @@ function decodeMatch(
   rosterRows: SqlRow[],
   eventRows: SqlRow[],
 ): MatchState {
-  const state = deriveMatchState(
+  return deriveMatchState(
     recordSchema.parse({
       ...matchRow,
       kitColors: { home: matchRow.homeKitColor, away: matchRow.awayKitColor },
@@ -55,24 +54,21 @@ function decodeMatch(
         .map(row => row.id),
     }),
   );
-  const strayEvent = state.record.events.find(
-    event => !isOnTimeline(state, event),
-  );
-  if (strayEvent) {
-    throw new RangeError(
-      `event ${strayEvent.id} is in ${strayEvent.period}, which has not started`,
-    );
-  }
-  if ((state.status === 'finished') !== (matchRow.status === 'finished')) {
-    throw new RangeError(
-      `the events give status ${state.status}, stored ${matchRow.status}`,
-    );
-  }
-  return state;
 }
 
-/** Reads a match. Throws `InvalidMatchError` if its rows are invalid. */
-export function loadMatch(connection: SqlConnection, id: string): MatchState {
+/** False for an event in an unstarted period, or if only one status is `finished`. */
+function isMatchConsistent(state: MatchState, matchRow: SqlRow): boolean {
+  return (
+    state.record.events.every(event => isOnTimeline(state, event)) &&
+    (state.status === 'finished') === (matchRow.status === 'finished')
+  );
+}
+
+/** Reads a match, or returns null if its rows are invalid. A failed read throws. */
+export function loadMatch(
+  connection: SqlConnection,
+  id: string,
+): MatchState | null {
   const [matchRow = {}] = connection.executeSql(
     'SELECT * FROM matches WHERE id = ?',
     [id],
@@ -87,23 +83,9 @@ export function loadMatch(connection: SqlConnection, id: string): MatchState {
     [id],
   );
   try {
-    return decodeMatch(matchRow, rosterRows, eventRows);
-  } catch (error) {
-    throw new InvalidMatchError(id, error);
-  }
-}
-
-/** As `loadMatch`, but returns null for invalid rows. A failed read throws. */
-export function loadMatchIfValid(
-  connection: SqlConnection,
-  id: string,
-): MatchState | null {
-  try {
-    return loadMatch(connection, id);
-  } catch (error) {
-    if (error instanceof InvalidMatchError) {
-      return null;
-    }
-    throw error;
+    const state = decodeMatch(matchRow, rosterRows, eventRows);
+    return isMatchConsistent(state, matchRow) ? state : null;
+  } catch {
+    return null;
   }
 }

@@ -4,7 +4,7 @@ import type { StoreApi } from 'zustand/vanilla';
 import type { MatchRecord } from '@domain/match/types';
 import { getMonotonicMs, resumeClockSample } from '../clock/clockSample';
 import { listFormats } from '../db/formatRepository';
-import { loadMatchIfValid } from '../db/loadMatch';
+import { loadMatch } from '../db/loadMatch';
 import { findCurrentMatch } from '../db/matchRepository';
 import { loadPreference } from '../db/preferenceRepository';
 import { prepareDatabase } from '../db/prepareDatabase';
@@ -46,7 +46,7 @@ function getLatestTimestamp({ createdAt, events }: MatchRecord): number {
 
 function loadInitialState({ sqlConnection, clock }: Services): StoreState {
   const current = findCurrentMatch(sqlConnection);
-  const match = current && loadMatchIfValid(sqlConnection, current.identity.id);
+  const match = current && loadMatch(sqlConnection, current.identity.id);
   return {
     match,
     damagedMatch: current && !match ? current.identity : null,

@@ -1,7 +1,7 @@
 import type { MatchState } from '@domain/match/types';
 import { listMatches } from '../db/historyRepository';
 import type { MatchSummary } from '../db/historyRepository';
-import { loadMatchIfValid } from '../db/loadMatch';
+import { loadMatch } from '../db/loadMatch';
 import { deleteMatch } from '../db/matchRepository';
 import type { SqlConnection } from '../db/SqlConnection';
 import type {
@@ -53,7 +53,7 @@ export function createHistoryActions(context: ActionContext): HistoryActions {
         loadPageAfter(matches);
       }
     },
-    loadMatch: matchId => loadMatchIfValid(sqlConnection, matchId),
+    loadMatch: matchId => loadMatch(sqlConnection, matchId),
     deleteMatch: (matchId, options) =>
       commitWrite(context, {
         ...options,
