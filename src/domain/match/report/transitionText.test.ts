@@ -10,6 +10,8 @@ const RULES = { tieBreak: 'extraTimeThenPens' };
 
 test.each([
   ['periodEnd, periodStart, +10:05', "2H · 56'"],
+  ['+180:00', "1H · 45+136'"],
+  ['+180:01', '1H'],
   ['periodEnd', 'HT'],
   ['endPeriods 2', 'Break'],
   ['endPeriods 3', 'ET HT'],

@@ -2,14 +2,18 @@ import { formatDuration } from '@domain/duration';
 import type { PeriodDefinition } from '@domain/format/periods';
 import type { Transition } from '../events/executeCommand';
 import { getRunningStoppage } from '../timeline/buildTimeline';
-import { getClockText } from '../timeline/clockDisplay';
+import { getClockText, MAX_CLOCK_MS } from '../timeline/clockDisplay';
 import { getTotalStoppageMs } from '../timeline/elapsedTime';
 import { formatPosition, getPeriodLabel } from '../timeline/positionLabels';
 import { getPositionAt } from '../timeline/positions';
+import { readClock } from '../timeline/readClock';
 import type { MatchState } from '../types';
 import { describeResult, getMatchResult } from './result';
 
-/** Returns `2H · 56'` during a period, or else `HT`, `PENS` or `FT`. */
+/**
+ * Returns `2H · 56'` during a period, without the minute once the clock is past
+ * `MAX_CLOCK_MS`, or else `HT`, `PENS` or `FT`.
+ */
 export function describeCurrentPosition(
   state: MatchState,
   nowMs: number,
@@ -22,7 +26,8 @@ export function describeCurrentPosition(
     at: nowMs,
   });
   const label = getPeriodLabel(state, position);
-  return state.status === 'live'
+  return state.status === 'live' &&
+    readClock(state, nowMs).elapsedMs <= MAX_CLOCK_MS
     ? `${label} · ${formatPosition(state, position)}`
     : label;
 }

@@ -1,2 +1,1 @@
-export { getPositionTitle } from './getPositionTitle';
 export { LiveMatchScreen } from './screens/LiveMatchScreen';

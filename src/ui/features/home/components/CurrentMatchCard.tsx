@@ -8,9 +8,9 @@ import {
   getMatchResult,
 } from '@domain/match/report/result';
 import type { MatchResult } from '@domain/match/report/result';
+import { describeCurrentPosition } from '@domain/match/report/transitionText';
 import { getClockText } from '@domain/match/timeline/clockDisplay';
 import type { MatchState } from '@domain/match/types';
-import { getPositionTitle } from '@ui/features/liveMatch';
 import { Card } from '@ui/shared/components/Card';
 import { Icon } from '@ui/shared/components/Icon';
 import type { IconName } from '@ui/shared/components/Icon';
@@ -76,7 +76,7 @@ function MatchLink({
 
 function MatchProgress({ match }: { match: MatchState }): ReactNode {
   const [position, clockText] = useClockTick(nowMs => [
-    getPositionTitle(match, nowMs),
+    describeCurrentPosition(match, nowMs),
     getClockText(match, nowMs),
   ]);
   return (

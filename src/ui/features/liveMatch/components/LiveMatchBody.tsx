@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PermissionName } from '@data/notifications/Notifier';
 import type { StoreState } from '@data/store/types';
+import { describeCurrentPosition } from '@domain/match/report/transitionText';
 import { listOpenSinBins } from '@domain/match/rules/sinBins';
 import {
   AddEventButton,
@@ -25,7 +26,6 @@ import {
   SPACING,
   useIsShort,
 } from '@ui/shared/theme';
-import { getPositionTitle } from '../getPositionTitle';
 import { ClockPanel } from './ClockPanel';
 import { Scoreboard } from './Scoreboard';
 import { SinBinRow } from './SinBinRow';
@@ -41,7 +41,7 @@ function selectMissingPermission({
 
 export const LiveMatchBody = memo(({ match }: MatchProps): ReactNode => {
   const { openEvent } = useMatchController();
-  const title = useClockTick(nowMs => getPositionTitle(match, nowMs));
+  const title = useClockTick(nowMs => describeCurrentPosition(match, nowMs));
   const sinBins = listOpenSinBins(match);
   const hasSinBins = sinBins.length > 0;
   const isCrowded = useIsShort() && hasSinBins;
