@@ -256,7 +256,7 @@ describe('rows derived from a missing event', () => {
     });
   });
 
-  test('do not prevent a correction, which keeps the other goal', () => {
+  test('are corrected in History by the next change, which keeps the other goal', () => {
     const driver = createMatchDriver();
     driver.startMatch();
     ['Sam', 'Kim'].forEach(player =>
@@ -268,7 +268,7 @@ describe('rows derived from a missing event', () => {
     driver.relaunchStore();
     const { match, history } = driver.store.getState();
     expect(match.goals).toMatchObject([{ player: 'Kim' }, { player: 'Lee' }]);
-    expect(history.matches[0].result.winner).toBe(getMatchResult(match).winner);
+    expect(history.matches[0].result).toEqual(getMatchResult(match));
   });
 });
 

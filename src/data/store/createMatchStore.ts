@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { createStore } from 'zustand/vanilla';
 import type { StoreApi } from 'zustand/vanilla';
+import { hasResult } from '@domain/match/report/result';
 import type { MatchRecord } from '@domain/match/types';
 import { getMonotonicMs, resumeClockSample } from '../clock/clockSample';
 import { listFormats } from '../db/formatRepository';
@@ -67,6 +68,12 @@ function loadInitialState({ sqlConnection, clock }: Services): StoreState {
   };
 }
 
+/** False if History holds another result for `match` than its events give. */
+function isSummaryInSync({ match, history }: StoreState): boolean {
+  const summary = history.matches.find(({ id }) => id === match?.record.id);
+  return !match || hasResult(match, summary?.result ?? null);
+}
+
 /** Opens the database and loads the current match. Throws if a read fails. */
 export function createMatchStore(services: Services): MatchStore {
   prepareDatabase(services.sqlConnection);
@@ -77,7 +84,10 @@ export function createMatchStore(services: Services): MatchStore {
     ...services,
     ...store,
     getNowMs,
-    storage: { isMatchInSync: true, pendingMatchId: null },
+    storage: {
+      isMatchInSync: isSummaryInSync(store.getState()),
+      pendingMatchId: null,
+    },
   };
   const actions = {
     ...createMatchActions(context),

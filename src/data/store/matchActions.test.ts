@@ -102,6 +102,22 @@ test('previewCommand neither stores nor publishes', () => {
   expect(store.getState()).toBe(previousState);
 });
 
+test.each([0, 2])(
+  'with %i periods ended, a relaunch adds no statement to the next save',
+  endedCount => {
+    const driver = startTestMatch();
+    driver.advanceClock(30);
+    driver.endPeriods(endedCount);
+    const recordCornerStatements = () =>
+      recordStatements(driver.services.sqlConnection, () =>
+        expect(driver.addTeamEvent('corner', 'away', 20)).toBe('committed'),
+      );
+    const expectedStatements = recordCornerStatements();
+    driver.relaunchStore();
+    expect(recordCornerStatements()).toHaveLength(expectedStatements.length);
+  },
+);
+
 test('a goal writes only its own row', () => {
   const driver = startTestMatch({ sinBinEnabled: true });
   driver.saveTeamEvent('sinBin', 'home', 'Sam');

@@ -13,7 +13,7 @@ import {
 } from '@domain/match/events/MatchChange';
 import type { RuleViolation } from '@domain/match/events/MatchChange';
 import { describeAttempt } from '@domain/match/report/changeText';
-import { getMatchResult } from '@domain/match/report/result';
+import { getMatchResult, hasResult } from '@domain/match/report/result';
 import type { MatchState } from '@domain/match/types';
 import { deleteMatch, saveClockSample } from '../db/matchRepository';
 import { saveMatchChanges } from '../db/saveMatchChanges';
@@ -42,11 +42,7 @@ function getNextRestoreStack(
 
 /** True if the match's card in History changes, appears or disappears. */
 function changesSummary({ previous, match, change }: Transition): boolean {
-  return (
-    change.event === null ||
-    JSON.stringify(getMatchResult(previous)) !==
-      JSON.stringify(getMatchResult(match))
-  );
+  return change.event === null || !hasResult(match, getMatchResult(previous));
 }
 
 export function createMatchActions(context: ActionContext): MatchActions {

@@ -65,7 +65,10 @@ export interface MonotonicClock {
 
 /** How the stored rows can differ from the published state. */
 interface StorageStatus {
-  /** False after a failed write: a COMMIT that throws may have been applied. */
+  /**
+   * False if the stored result was stale at launch, or after a failed write: a
+   * COMMIT that throws may have been applied.
+   */
   isMatchInSync: boolean;
   /** The id of a kick-off that failed, and that may have been applied. */
   pendingMatchId: string | null;

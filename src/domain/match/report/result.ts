@@ -47,6 +47,14 @@ export function getMatchResult(state: MatchState): MatchResult | null {
   );
 }
 
+/** True if `result` equals the result that the events of `state` give. */
+export function hasResult(
+  state: MatchState,
+  result: MatchResult | null,
+): boolean {
+  return JSON.stringify(getMatchResult(state)) === JSON.stringify(result);
+}
+
 /** Returns when a finished match ended. */
 export function getFinishedAt(state: MatchState): number {
   const { termination, kicks, shootout, currentRun } = state;
